@@ -1,4 +1,5 @@
 import { defineConfig } from '@lingui/cli';
+import { formatter } from '@lingui/format-po';
 
 import { LANGUAGE_TAGS } from './src/domain/languages';
 
@@ -13,5 +14,6 @@ export default defineConfig({
       exclude: ['**/*.test.*'],
     },
   ],
-  formatOptions: { origins: false },
+  format: formatter({ origins: false }),
+  compileNamespace: 'json',
 });

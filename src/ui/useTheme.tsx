@@ -1,0 +1,16 @@
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+
+import { darkTheme, lightTheme, type Theme } from './themes';
+
+const ThemeOverrideContext = createContext<Theme | null>(null);
+
+/** Renders its children in the dark theme whatever the system setting, as the camera requires. */
+export function DarkThemeScope({ children }: { children: ReactNode }): ReactElement {
+  return <ThemeOverrideContext value={darkTheme}>{children}</ThemeOverrideContext>;
+}
+
+export function useTheme(): Theme {
+  const systemTheme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
+  return use(ThemeOverrideContext) ?? systemTheme;
+}
