@@ -1,0 +1,3 @@
+import { defineSetting } from './table';
+
+export const packStateSetting = defineSetting('packState', { allowsCellularUpdates: false });
