@@ -1,13 +1,23 @@
-const DEFAULT_BATCH_SIZE = 100;
+interface BatchOptions {
+  batchSize?: number;
+  /** Once aborted, the remaining batches are skipped. */
+  signal?: Pick<AbortSignal, 'aborted'>;
+}
 
-/** Processes `items` in order, and lets input events and rendering run between the batches. */
+/** Lets input events and rendering run. */
+export function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
+}
+
+/** Processes `items` in order, and yields to the event loop between the batches. */
 export async function forEachBatch<Item>(
   items: readonly Item[],
   processBatch: (batchItems: Item[]) => Promise<void> | void,
-  batchSize = DEFAULT_BATCH_SIZE,
+  { batchSize = 100, signal }: BatchOptions = {},
 ): Promise<void> {
   for (let offset = 0; offset < items.length; offset += batchSize) {
-    if (offset > 0) await new Promise((resolve) => setTimeout(resolve, 0));
+    if (offset > 0) await yieldToEventLoop();
+    if (signal?.aborted) return;
     await processBatch(items.slice(offset, offset + batchSize));
   }
 }

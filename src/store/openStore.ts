@@ -20,7 +20,9 @@ export async function openStore(
     const storedRows = await readAllRows(storage);
     const upgrade = planUpgrade(storedRows, migrations);
     upgradeChanges = upgrade.changes;
-    await forEachBatch(upgrade.rows, (rows) => store.applyChanges(rows), LOAD_BATCH_SIZE);
+    await forEachBatch(upgrade.rows, (rows) => store.applyChanges(rows), {
+      batchSize: LOAD_BATCH_SIZE,
+    });
   } catch (cause) {
     if (cause instanceof StoreError) throw cause;
     throw new StoreError('unreadable', `Reading the store failed: ${String(cause)}`, { cause });

@@ -13,6 +13,10 @@ import { defineTable } from './table';
  */
 export const orphanedPhotosTable = defineTable<Record<string, never>>('orphanedPhotos');
 
+/** Photos that are hashed or written between two turns of the event loop. */
+export const PHOTO_BATCH_SIZE = 4;
+const DELETE_BATCH_SIZE = 20;
+
 export function getPhotoPath(photoId: string): string {
   return `photos/${photoId}.jpg`;
 }
@@ -30,7 +34,7 @@ export async function deleteOrphanedPhotos(
   store: AppStore,
   paths: readonly string[],
 ): Promise<void> {
-  await forEachBatch(paths, async (batchPaths) => {
+  const deletePhotos = async (batchPaths: string[]): Promise<void> => {
     const results = await Promise.allSettled(
       batchPaths.map((path) => store.photos.deletePhoto(path)),
     );
@@ -38,7 +42,8 @@ export async function deleteOrphanedPhotos(
     await store
       .commit((batch) => deletedPaths.forEach((path) => batch.deleteRow(orphanedPhotosTable, path)))
       .catch(() => undefined);
-  });
+  };
+  await forEachBatch(paths, deletePhotos, { batchSize: DELETE_BATCH_SIZE });
 }
 
 export interface NewPhoto {
@@ -54,9 +59,12 @@ export async function commitWithPhotos<Result>(
   write: (batch: WriteBatch) => Result,
 ): Promise<Result> {
   const paths = photos.map((photo) => photo.path);
+  const writePhotos = async (batchPhotos: NewPhoto[]): Promise<void> => {
+    for (const photo of batchPhotos) await writePhoto(store, photo.path, await photo.readBytes());
+  };
   await store.commit((batch) => paths.forEach((path) => markPhotoOrphaned(batch, path)));
   try {
-    for (const { path, readBytes } of photos) await writePhoto(store, path, await readBytes());
+    await forEachBatch(photos, writePhotos, { batchSize: PHOTO_BATCH_SIZE });
     return await store.commit((batch) => {
       paths.forEach((path) => batch.deleteRow(orphanedPhotosTable, path));
       return write(batch);
