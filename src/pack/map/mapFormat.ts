@@ -16,15 +16,14 @@ export const TILE_EXTENT = 2048;
 export type SpherePoint = [x: number, y: number, z: number];
 
 /**
- * Earth-centred coordinates in decimetres. Straight-line distance between them has the same order
+ * Earth-centred coordinates in whole metres. Straight-line distance between them has the same order
  * as great-circle distance, needs no trigonometry in SQL, and has no seam at the antimeridian.
  */
 export function projectToSphere({ lat, lon }: Coordinates): SpherePoint {
-  const radius = EARTH_RADIUS_M * 10;
-  const parallelRadius = radius * Math.cos(toRadians(lat));
+  const parallelRadius = EARTH_RADIUS_M * Math.cos(toRadians(lat));
   return [
     Math.round(parallelRadius * Math.cos(toRadians(lon))),
     Math.round(parallelRadius * Math.sin(toRadians(lon))),
-    Math.round(radius * Math.sin(toRadians(lat))),
+    Math.round(EARTH_RADIUS_M * Math.sin(toRadians(lat))),
   ];
 }

@@ -12,11 +12,14 @@ import { listTileColumns } from '../../../src/pack/map/tileGrid';
 /** Levels up to this one cover the world. Deeper levels cover the surroundings of museums. */
 const MAX_WORLDWIDE_LEVEL = 5;
 /** The reach of those surroundings, in tiles. */
-const MUSEUM_MARGIN = 0.15;
+const MUSEUM_MARGIN = 0.06;
+
+/** In tile units. Smaller islands would be specks of a few screen points. */
+const MIN_RING_SIZE = 24;
 
 const TILING_OPTIONS = {
   extent: TILE_EXTENT,
-  tolerance: 3.5,
+  tolerance: 5,
   buffer: 16,
   indexMaxZoom: 0,
   // geojson-vt does not simplify its deepest level.
@@ -68,7 +71,7 @@ function loadInlandWater(layer: 'lakes' | 'rivers'): GeoJSON {
 }
 
 /** SVG path data with relative coordinates, which Skia parses natively. */
-export function encodePath(lines: [number, number][][]): string {
+function encodePath(lines: [number, number][][]): string {
   return lines
     .filter((line) => line.length > 1)
     .map((line) => {
@@ -81,9 +84,21 @@ export function encodePath(lines: [number, number][][]): string {
     .join('');
 }
 
+function isVisibleRing(ring: [number, number][]): boolean {
+  return ([0, 1] as const).some((axis) => {
+    const values = ring.map((point) => point[axis]);
+    return Math.max(...values) - Math.min(...values) >= MIN_RING_SIZE;
+  });
+}
+
 function readPath(layer: GeoJSONVT, level: number, tileX: number, tileY: number): string {
   const features = layer.getTile(level, tileX, tileY)?.features ?? [];
-  return encodePath(features.flatMap(({ type, geometry }) => (type === 1 ? [] : geometry)));
+  return encodePath(
+    features.flatMap(({ type, geometry }) => {
+      if (type === 1) return [];
+      return type === 3 ? geometry.filter(isVisibleRing) : geometry;
+    }),
+  );
 }
 
 function listCoveredTiles(level: number, museums: Point[]): [number, number][] {

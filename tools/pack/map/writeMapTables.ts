@@ -9,22 +9,18 @@ import type { SqlValue } from '../../../src/pack/database';
 import { projectToSphere, WORLD_UNITS } from '../../../src/pack/map/mapFormat';
 import { getTile } from '../../../src/pack/map/tileGrid';
 import { foldSearchText } from '../../../src/pack/searchText';
+import { insertRows } from '../sqliteWriter';
 import { buildBasemapTiles } from './basemapTiles';
 import { assignCities, type City, loadCities, selectCities } from './cities';
 import { buildClusterTree, type ClusterNode } from './clusterTree';
 import { MAP_INDEXES, MAP_SCHEMA } from './schema';
 import { buildBuckets } from './spatialBuckets';
 
-/** `target` is a table name, with a column list if the rows do not cover the columns in order. */
-function insertRows(database: Database, target: string, rows: SqlValue[][]): void {
-  if (!rows[0]) return;
-  const placeholders = rows[0].map(() => '?').join(', ');
-  const statement = database.prepare(`INSERT INTO ${target} VALUES (${placeholders})`);
-  try {
-    for (const row of rows) statement.run(row);
-  } finally {
-    statement.finalize();
-  }
+/** A smaller city is found by its own search result; indexing it with each museum costs megabytes. */
+const MIN_SEARCHABLE_CITY_POPULATION = 100_000;
+
+function writeRows(database: Database, table: string, rows: SqlValue[][]): void {
+  insertRows(database, table, rows, (row) => row);
 }
 
 function encodePoint({ x, y }: Point): [number, number] {
@@ -44,7 +40,7 @@ function writeMarkers(database: Database, nodes: ClusterNode[]): void {
     const key = [node.minZoom, tileX, tileY, node.firstLeafIndex];
     return [...key, node.maxZoom, node.museumCount, node.topMuseumIndex, ...encodePoint(node)];
   });
-  insertRows(database, 'map_markers', rows);
+  writeRows(database, 'map_markers', rows);
 }
 
 function writeBuckets(database: Database, museums: Museum[]): void {
@@ -55,8 +51,8 @@ function writeBuckets(database: Database, museums: Museum[]): void {
   const pointRows = buckets.flatMap(({ points }, bucketId) =>
     points.map(({ museumIndex, position }) => [bucketId, museumIndex, ...position]),
   );
-  insertRows(database, 'map_buckets', bucketRows);
-  insertRows(database, 'map_bucket_points', pointRows);
+  writeRows(database, 'map_buckets', bucketRows);
+  writeRows(database, 'map_bucket_points', pointRows);
 }
 
 /** Returns the `city_id` of each written city. */
@@ -79,8 +75,8 @@ function writeCities(
   const searchRows = selected.flatMap(([city], cityId) =>
     museumCounts.has(city) ? [[cityId, foldSearchText(city.name)]] : [],
   );
-  insertRows(database, 'map_cities', cityRows);
-  insertRows(database, 'map_city_search (rowid, name)', searchRows);
+  writeRows(database, 'map_cities', cityRows);
+  writeRows(database, 'map_city_search (rowid, name)', searchRows);
   return new Map(selected.map(([city], cityId) => [city, cityId]));
 }
 
@@ -91,10 +87,11 @@ function writeSearchIndex(
 ): void {
   const rows = museums.map(({ name, localizedNames }, museumIndex) => {
     const names = new Set([name, ...Object.values(localizedNames)].map(foldSearchText));
-    const cityName = museumCities[museumIndex]?.name ?? '';
+    const city = museumCities[museumIndex];
+    const cityName = city && city.population >= MIN_SEARCHABLE_CITY_POPULATION ? city.name : '';
     return [museumIndex, [...names].join(' '), foldSearchText(cityName)];
   });
-  insertRows(database, 'map_museum_search (rowid, names, city)', rows);
+  writeRows(database, 'map_museum_search (rowid, names, city)', rows);
 }
 
 /** Writes every `map_` table. A museum's index in `museums` is its `museums.museum_index`. */
@@ -110,10 +107,10 @@ export function writeMapTables(database: Database, museums: Museum[]): void {
     const cityId = city ? cityIds.get(city)! : null;
     return [museumIndex, leafIndex, Number(museum.hasChecklist), cityId, getTimeZone(museum)];
   });
-  insertRows(database, 'map_museums', museumRows);
+  writeRows(database, 'map_museums', museumRows);
   writeMarkers(database, nodes);
   writeBuckets(database, museums);
   writeSearchIndex(database, museums, museumCities);
-  insertRows(database, 'map_tiles', buildBasemapTiles(museums.map(projectToWorld)));
+  writeRows(database, 'map_tiles', buildBasemapTiles(museums.map(projectToWorld)));
   database.exec(MAP_INDEXES);
 }
