@@ -57,7 +57,7 @@ export type PackErrorReason =
   | 'invalid-manifest'
   | 'corrupt-file'
   | 'network'
-  | 'wifi-required'
+  | 'download-stopped'
   | 'storage';
 
 export class PackError extends Error {

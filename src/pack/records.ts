@@ -140,3 +140,16 @@ export async function getRecordIdAt(database: Database, recordIndex: number): Pr
   if (!row) throw new Error(`recordIndex ${recordIndex} is not in the pack`);
   return row.id;
 }
+
+export async function readThumbnailAt(
+  database: Database,
+  recordIndex: number,
+): Promise<Uint8Array> {
+  const [row] = await database.all<{ thumbnail: Uint8Array }>(
+    `SELECT thumbnail FROM records JOIN record_images ON record_images.record_id = records.id
+     WHERE record_index = ?`,
+    [recordIndex],
+  );
+  if (!row) throw new Error(`recordIndex ${recordIndex} has no thumbnail in the pack`);
+  return row.thumbnail;
+}

@@ -1,0 +1,3 @@
+export function DataPackRow(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DataPackScreen(): null {
+  return null;
+}

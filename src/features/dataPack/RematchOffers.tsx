@@ -1,0 +1,3 @@
+export function RematchOffers(): null {
+  return null;
+}
