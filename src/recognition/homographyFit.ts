@@ -1,0 +1,113 @@
+import type { Point } from '../domain/types';
+import { projectPoint, type Homography } from './homography';
+
+/** Both points are in the unit square, which keeps the normal equations well conditioned. */
+export interface Correspondence {
+  source: Point;
+  target: Point;
+}
+
+export interface HomographyFit {
+  homography: Homography;
+  inliers: Correspondence[];
+}
+
+const UNKNOWN_COUNT = 8;
+const IDENTITY: Homography = [1, 0, 0, 0, 1, 0, 0, 0, 1];
+// Pulls the linear and the perspective terms towards the identity where the points leave them free.
+const RIDGE_WEIGHTS = [1e-3, 1e-3, 0, 1e-3, 1e-3, 0, 2e-3, 2e-3];
+const MIN_CORRESPONDENCE_COUNT = 4;
+const SEED_COUNT = 24;
+// Multiples of the inlier tolerance; a translation explains only the neighbourhood of its seed.
+const SEED_TOLERANCE_FACTOR = 2.5;
+const REFINEMENT_TOLERANCE_FACTORS = [2, 1.5, 1];
+
+/** Solves a symmetric positive-definite system, given as rows with the right-hand side appended. */
+function solveLinearSystem(rows: number[][]): number[] {
+  rows.forEach((pivotRow, pivot) => {
+    for (const row of rows) {
+      if (row === pivotRow) continue;
+      const factor = row[pivot]! / pivotRow[pivot]!;
+      for (let column = pivot; column <= UNKNOWN_COUNT; column++) {
+        row[column]! -= factor * pivotRow[column]!;
+      }
+    }
+  });
+  return rows.map((row, pivot) => row[UNKNOWN_COUNT]! / row[pivot]!);
+}
+
+function addEquation(normalRows: number[][], equation: number[]): void {
+  for (let row = 0; row < UNKNOWN_COUNT; row++) {
+    const coefficient = equation[row]!;
+    if (coefficient === 0) continue;
+    const normalRow = normalRows[row]!;
+    for (let column = 0; column <= UNKNOWN_COUNT; column++) {
+      normalRow[column]! += coefficient * equation[column]!;
+    }
+  }
+}
+
+/** Fits by ridge least squares; `stiffness` scales the pull towards a pure translation. */
+export function fitHomography(
+  correspondences: readonly Correspondence[],
+  stiffness = 1,
+): Homography {
+  const normalRows = RIDGE_WEIGHTS.map((weight, unknown) => {
+    const row = new Array<number>(UNKNOWN_COUNT + 1).fill(0);
+    row[unknown] = weight * stiffness;
+    row[UNKNOWN_COUNT] = weight * stiffness * IDENTITY[unknown]!;
+    return row;
+  });
+  for (const { source, target } of correspondences) {
+    const { x, y } = source;
+    addEquation(normalRows, [x, y, 1, 0, 0, 0, -target.x * x, -target.x * y, target.x]);
+    addEquation(normalRows, [0, 0, 0, x, y, 1, -target.y * x, -target.y * y, target.y]);
+  }
+  const [a = 1, b = 0, c = 0, d = 0, e = 1, f = 0, g = 0, h = 0] = solveLinearSystem(normalRows);
+  return [a, b, c, d, e, f, g, h, 1];
+}
+
+export function listInliers(
+  correspondences: readonly Correspondence[],
+  homography: Homography,
+  tolerance: number,
+): Correspondence[] {
+  return correspondences.filter(({ source, target }) => {
+    const { x, y } = projectPoint(homography, source);
+    return (x - target.x) ** 2 + (y - target.y) ** 2 <= tolerance * tolerance;
+  });
+}
+
+/** Returns the largest set of correspondences that share the translation of one of them. */
+function findTranslationConsensus(
+  correspondences: readonly Correspondence[],
+  tolerance: number,
+): Correspondence[] {
+  const seedStep = Math.ceil(correspondences.length / SEED_COUNT);
+  let consensus: Correspondence[] = [];
+  for (let index = 0; index < correspondences.length; index += seedStep) {
+    const { source, target } = correspondences[index]!;
+    const translation: Homography = [1, 0, target.x - source.x, 0, 1, target.y - source.y, 0, 0, 1];
+    const inliers = listInliers(correspondences, translation, tolerance);
+    if (inliers.length > consensus.length) consensus = inliers;
+  }
+  return consensus;
+}
+
+/**
+ * Fits a homography between two roughly aligned views, ignoring outliers. This is locally
+ * optimized RANSAC with one-point samples, which is deterministic and cheap without a JIT.
+ */
+export function fitRobustHomography(
+  correspondences: readonly Correspondence[],
+  tolerance: number,
+): HomographyFit | null {
+  let homography = IDENTITY;
+  let inliers = findTranslationConsensus(correspondences, tolerance * SEED_TOLERANCE_FACTOR);
+  for (const factor of REFINEMENT_TOLERANCE_FACTORS) {
+    if (inliers.length < MIN_CORRESPONDENCE_COUNT) return null;
+    homography = fitHomography(inliers);
+    inliers = listInliers(correspondences, homography, tolerance * factor);
+  }
+  return { homography, inliers };
+}
