@@ -83,7 +83,9 @@ const config: ExpoConfig = {
         motionUsagePermission: 'This app does not read motion or fitness activity.',
       },
     ],
-    ['expo-localization', { supportsRTL: true, supportedLocales: LANGUAGE_TAGS }],
+    // `supportsRTL` stays unset: it would reset the direction that the in-app language selects at
+    // every launch.
+    ['expo-localization', { supportedLocales: LANGUAGE_TAGS }],
     [
       'expo-splash-screen',
       {

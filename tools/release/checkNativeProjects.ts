@@ -89,7 +89,7 @@ describe('Android project', () => {
 
   it('builds expo-camera from source without ML Kit', () => {
     const { expo } = JSON.parse(readGeneratedFile('package.json'));
-    assert.deepEqual(expo?.autolinking.android.buildFromSource, ['expo-camera']);
+    assert.deepEqual(expo.autolinking.android.buildFromSource, ['expo-camera']);
     assert.match(
       readGeneratedFile('android/gradle.properties'),
       /^expo\.camera\.barcode-scanner-enabled=false$/m,
@@ -99,6 +99,11 @@ describe('Android project', () => {
   it('supports right-to-left layout', async () => {
     const application = AndroidConfig.Manifest.getMainApplicationOrThrow(await readAppManifest());
     assert.equal(application.$['android:supportsRtl'], 'true');
+  });
+
+  it('leaves the layout direction to the app', () => {
+    const strings = readGeneratedFile('android/app/src/main/res/values/strings.xml');
+    assert.doesNotMatch(strings, /ExpoLocalization_supportsRTL/);
   });
 
   it('lists every interface language', () => {
@@ -139,8 +144,8 @@ describe('iOS project', () => {
     ]);
   });
 
-  it('supports right-to-left layout', () => {
-    assert.equal(readInfoPlist().ExpoLocalization_supportsRTL, true);
+  it('leaves the layout direction to the app', () => {
+    assert.equal(readInfoPlist().ExpoLocalization_supportsRTL, undefined);
   });
 
   it('has permission prompts for every interface language', () => {
