@@ -15,6 +15,8 @@ export interface RowFile<Row> {
   rejectedIds: Set<string>;
 }
 
+const MAX_VALUE_LENGTH = 80;
+
 type JsonObject = Record<string, unknown>;
 
 export class ExportError extends Error {
@@ -75,6 +77,15 @@ function readJsonArray(directory: string, fileName: string): unknown[] {
   return json.elements.map(flattenOverpassElement);
 }
 
+/** Returns the field's path and its problem, such as `.lat must be at most 90 (was 91)`. */
+function describeError(error: ArkErrors[number], row: unknown): string {
+  const field = error.path.map((key) => `.${String(key)}`).join('');
+  const value = error.path.reduce((parent, key) => (parent as JsonObject)[String(key)], row);
+  if (value === undefined) return `${field} is missing`;
+  const problem = error.message.replace(/ \(was .*\)$/, '');
+  return `${field} ${problem} (was ${JSON.stringify(value).slice(0, MAX_VALUE_LENGTH)})`;
+}
+
 /** Appends one message to `problems` for each invalid field. */
 export function readRows<Row>(
   directory: string,
@@ -91,10 +102,7 @@ export function readRows<Row>(
       file.validRows.push({ location, row });
       return;
     }
-    for (const error of row) {
-      const field = error.path.map((key) => `.${String(key)}`).join('');
-      problems.push(`${location}${field} ${error.problem}`);
-    }
+    for (const error of row) problems.push(location + describeError(error, normalizedRow));
     if (isJsonObject(normalizedRow)) file.rejectedIds.add(String(normalizedRow.id));
   });
   return file;
