@@ -1,4 +1,3 @@
-/* eslint-disable @typescript-eslint/no-require-imports */
 import type { Messages } from '@lingui/core';
 
 import type { LanguageTag } from '../domain/languages';

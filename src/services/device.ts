@@ -1,5 +1,7 @@
 import type { ComponentType, Ref } from 'react';
 
+import type { LayoutDirection } from '../domain/languages';
+import type { CameraSubject } from '../domain/photoSize';
 import type { LocationFix, Photo } from '../domain/types';
 
 /** `blocked` means that only the system settings can grant the permission. */
@@ -10,10 +12,8 @@ export interface PermissionService {
   requestPermission(): Promise<PermissionStatus>;
 }
 
-export type CameraSubject = 'painting' | 'label';
-
 export interface CameraHandle {
-  /** The long side is at most 1280 px for a painting and 2048 px for a label. */
+  /** The photo is already reduced to `getPhotoSize`. */
   takePhoto(): Promise<Photo>;
 }
 
@@ -74,6 +74,14 @@ export interface SystemLocale {
   /** BCP 47 tags in order of preference. */
   languageTags: string[];
   measurementSystem: 'metric' | 'imperial';
+}
+
+export interface WindowService {
+  /** Fixed for the lifetime of the JavaScript runtime. */
+  layoutDirection: LayoutDirection;
+  /** Stores `direction` and restarts the JavaScript runtime, which applies it. */
+  restartWithLayoutDirection(direction: LayoutDirection): void;
+  hideSplashScreen(): void;
 }
 
 /** Deployment settings; app.config.ts reads them from the environment. */

@@ -13,6 +13,7 @@ import type {
   NetworkService,
   PhotoLibraryService,
   SystemLocale,
+  WindowService,
 } from './device';
 import type { PackService } from './pack';
 import type { PurchaseService } from './purchases';
@@ -23,6 +24,7 @@ import type { UserStorage } from './userStorage';
 export interface Services {
   config: AppConfig;
   systemLocale: SystemLocale;
+  window: WindowService;
   camera: CameraService;
   photoLibrary: PhotoLibraryService;
   location: LocationService;

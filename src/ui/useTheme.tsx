@@ -5,9 +5,16 @@ import { darkTheme, lightTheme, type Theme } from './themes';
 
 const ThemeOverrideContext = createContext<Theme | null>(null);
 
+interface DarkThemeScopeProps {
+  isEnabled?: boolean;
+  children: ReactNode;
+}
+
 /** Renders its children in the dark theme whatever the system setting, as the camera requires. */
-export function DarkThemeScope({ children }: { children: ReactNode }): ReactElement {
-  return <ThemeOverrideContext value={darkTheme}>{children}</ThemeOverrideContext>;
+export function DarkThemeScope({ isEnabled = true, children }: DarkThemeScopeProps): ReactElement {
+  return (
+    <ThemeOverrideContext value={isEnabled ? darkTheme : null}>{children}</ThemeOverrideContext>
+  );
 }
 
 export function useTheme(): Theme {

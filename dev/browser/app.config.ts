@@ -1,0 +1,5 @@
+import 'tsx/cjs';
+
+import { createDevAppConfig } from '../appConfig';
+
+export default createDevAppConfig(['web']);

@@ -1,0 +1,3 @@
+const { createDevMetroConfig } = require('../metroConfig');
+
+module.exports = createDevMetroConfig(__dirname);

@@ -1,0 +1,38 @@
+import { PhotoError } from '../../src/recognition/photoError';
+import { consumeFreeUse } from '../../src/store/billing';
+import { BOUQUET_ID, MET_LOCATION, renderRecordScene } from '../sampleData';
+import type { Scenario, ScenarioContext } from '../scenario';
+
+async function faceBouquet({ services, pack }: ScenarioContext): Promise<void> {
+  services.location.fix = MET_LOCATION;
+  services.camera.setScene('painting', await renderRecordScene(pack, BOUQUET_ID));
+}
+
+export const scenarios = {
+  'scanner-ready': faceBouquet,
+
+  async 'scanner-free-scan-used'(context) {
+    await faceBouquet(context);
+    await consumeFreeUse(context.store, 'scan');
+  },
+
+  async 'scanner-premium'(context) {
+    await faceBouquet(context);
+    context.services.location.fix = null;
+    context.services.purchases.grantSubscription();
+  },
+
+  async 'scanner-matching'(context) {
+    await faceBouquet(context);
+    context.services.camera.capturePhoto = () => new Promise(() => undefined);
+  },
+
+  async 'scanner-permission-denied'({ services }) {
+    services.camera.permission = 'blocked';
+  },
+
+  async 'scanner-unreadable-photo'(context) {
+    await faceBouquet(context);
+    context.services.photoLibrary.selection = new PhotoError('undecodable', 'truncated JPEG');
+  },
+} satisfies Record<string, Scenario>;

@@ -1,0 +1,4 @@
+import { createPhoneServices } from './src/adapters/phoneServices';
+import { registerApp } from './src/registerApp';
+
+registerApp(createPhoneServices());

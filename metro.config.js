@@ -1,0 +1,3 @@
+const { createMetroConfig } = require('./tools/metroConfig');
+
+module.exports = createMetroConfig(__dirname);

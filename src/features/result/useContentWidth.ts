@@ -1,0 +1,8 @@
+import { useWindowDimensions } from 'react-native';
+
+import { MAX_CONTENT_WIDTH, spacing } from '../../ui/tokens';
+
+/** The width inside a `Screen`'s margins, which a Skia canvas needs before layout. */
+export function useContentWidth(): number {
+  return Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) - 2 * spacing.margin;
+}

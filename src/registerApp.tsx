@@ -1,0 +1,8 @@
+import { registerRootComponent } from 'expo';
+
+import { App } from './App';
+import type { Services } from './services/services';
+
+export function registerApp(services: Services): void {
+  registerRootComponent(() => <App services={services} />);
+}
