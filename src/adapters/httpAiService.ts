@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { File, Paths } from 'expo-file-system';
+import { File, FileMode, Paths } from 'expo-file-system';
 import { Image } from 'react-native-compressor';
 
 import type { AiService } from '../services/ai';
@@ -9,12 +9,22 @@ import { createAiClient } from './aiClient';
 const UPLOAD_MAX_SIDE_PX = 1024;
 const UPLOAD_JPEG_QUALITY = 0.7;
 
+// On Android, `File.write` ignores a short write on a full disk; a handle throws.
+function writeFile(file: File, bytes: Uint8Array): void {
+  const handle = file.open(FileMode.WriteOnly);
+  try {
+    handle.writeBytes(bytes);
+  } finally {
+    handle.close();
+  }
+}
+
 // The compressor gets a temporary file because its Android build reads base64 input as a path.
 async function compressPhoto(jpegBytes: Uint8Array): Promise<string> {
   const file = new File(Paths.cache, `upload-${randomUUID()}.jpg`);
   file.create();
   try {
-    file.write(jpegBytes);
+    writeFile(file, jpegBytes);
     return await Image.compress(file.uri, {
       compressionMethod: 'auto',
       maxWidth: UPLOAD_MAX_SIDE_PX,

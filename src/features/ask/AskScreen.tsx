@@ -59,9 +59,10 @@ function Conversation({ title, record, scan }: ConversationProps): ReactElement 
 
 export function AskScreen({ route }: ScreenProps<'Ask'>): ReactElement {
   const { t } = useLingui();
-  const { data: record, isPending } = useRecord(route.params.recordId);
+  const recordQuery = useRecord(route.params.recordId);
   const scan = useScan(route.params.scanId);
   const title = t`Ask`;
-  if (!record) return <RecordUnavailableScreen title={title} isLoading={isPending} />;
+  const record = recordQuery.data;
+  if (!record) return <RecordUnavailableScreen title={title} query={recordQuery} />;
   return <Conversation key={record.id} title={title} record={record} scan={scan} />;
 }

@@ -48,6 +48,7 @@ export function Composer({ recordId, isPending, canSend, onSend }: ComposerProps
           disabled={!canSend || question === ''}
           onPress={() => onSend(question)}
           style={styles.sendButton}
+          testID="ask-send"
         >
           <Icon glyph={ArrowUp} color="onAccent" />
         </Touchable>

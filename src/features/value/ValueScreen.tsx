@@ -76,10 +76,7 @@ export function ValueScreen({ route }: ScreenProps<'Value'>): ReactElement {
   const record = useRecord(route.params.recordId);
   const sales = useSales(route.params.recordId);
   const title = t`Value`;
-  if (!record.data || !sales.data) {
-    return (
-      <RecordUnavailableScreen title={title} isLoading={record.isPending || sales.isPending} />
-    );
-  }
+  if (!record.data) return <RecordUnavailableScreen title={title} query={record} />;
+  if (!sales.data) return <RecordUnavailableScreen title={title} query={sales} />;
   return <WorkValue title={title} record={record.data} sales={sales.data} />;
 }
