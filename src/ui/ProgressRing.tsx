@@ -17,7 +17,7 @@ const MIN_SIZE_FOR_BODY_TEXT = 68;
 const PERCENT_EPSILON = 1e-9;
 
 /** Rounds down, so that the figure never reaches a tier's threshold before the tier is earned. */
-export function getPercent(progress: number): number {
+function getPercent(progress: number): number {
   return Math.floor(progress * 100 + PERCENT_EPSILON);
 }
 
