@@ -6,22 +6,27 @@ import { readCardFaces } from '../../src/adapters/cardFontAssets';
 import { encodePictureAsPng } from '../../src/adapters/cardRaster';
 import type { CardSharingService } from '../../src/services/cardSharing';
 
-async function readAsset(moduleId: number): Promise<Uint8Array> {
-  const { uri } = Asset.fromModule(moduleId);
+const UNIFONT_URI = '/fonts/unifont-latin-400-normal.woff2';
+
+async function readUri(uri: string): Promise<Uint8Array> {
   const response = await fetch(uri);
   if (!response.ok) throw new Error(`GET ${uri} returned status ${response.status}`);
   return new Uint8Array(await response.arrayBuffer());
+}
+
+function readAsset(moduleId: number): Promise<Uint8Array> {
+  return readUri(Asset.fromModule(moduleId).uri);
 }
 
 /** A download stands in for the share sheet. */
 export function createBrowserCardSharing(): CardSharingService {
   return {
     async readFontFiles() {
-      // CanvasKit cannot use system fonts.
+      // CanvasKit cannot use system fonts. Unifont is coarse, but covers every other script.
       const fallbackAssets = [NotoNaskhArabic_500Medium, BIZUDPGothic_400Regular];
       return {
         faces: await readCardFaces(readAsset),
-        fallbacks: await Promise.all(fallbackAssets.map(readAsset)),
+        fallbacks: await Promise.all([...fallbackAssets.map(readAsset), readUri(UNIFONT_URI)]),
       };
     },
 
