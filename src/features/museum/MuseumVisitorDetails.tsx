@@ -12,9 +12,9 @@ import { isolateText } from '../../i18n/isolateText';
 import { Card } from '../../ui/Card';
 import { Divider } from '../../ui/Divider';
 import { type Glyph, Icon } from '../../ui/Icon';
-import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
+import { SectionHeading } from './SectionHeading';
 import { useMapMuseum } from './useMapMuseum';
 import { WeeklyHours } from './WeeklyHours';
 
@@ -33,16 +33,17 @@ function SummarySection({ museum }: { museum: Museum }): ReactElement | null {
   if (!summary) return null;
   const languageName = isolateText(summary.languageName);
   return (
-    <Section title={t`About the museum`}>
+    <View>
+      <SectionHeading title={t`About the museum`} />
       <Text selectable accessibilityLanguage={summary.language}>
         {isolateText(summary.text)}
       </Text>
       {summary.isFallback && (
-        <Text variant="caption" color="textSecondary">
+        <Text variant="caption" color="textSecondary" style={styles.fallbackLabel}>
           {t`Not available in your language. Shown in: ${languageName}`}
         </Text>
       )}
-    </Section>
+    </View>
   );
 }
 
@@ -54,7 +55,8 @@ export function MuseumVisitorDetails({ museum }: { museum: Museum }): ReactEleme
   return (
     <View style={styles.details}>
       <SummarySection museum={museum} />
-      <Section title={t`Plan your visit`}>
+      <View>
+        <SectionHeading title={t`Plan your visit`} />
         <Card testID="museum-visit">
           <DetailRow glyph={Clock}>
             {hours && <WeeklyHours {...hours} />}
@@ -76,13 +78,14 @@ export function MuseumVisitorDetails({ museum }: { museum: Museum }): ReactEleme
             </Text>
           </DetailRow>
         </Card>
-      </Section>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  details: { gap: spacing.xl },
+  details: { gap: spacing.lg },
+  fallbackLabel: { marginTop: spacing.xs },
   row: { flexDirection: 'row', gap: spacing.md },
   rowContent: { flex: 1, gap: spacing.xs },
 });

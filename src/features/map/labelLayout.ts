@@ -1,0 +1,117 @@
+import { getMuseumName } from '../../domain/catalogue';
+import { getWorldScale } from '../../domain/mercator';
+import type { Point } from '../../domain/types';
+import type { MapCity } from '../../pack/map/cities';
+import type { Marker } from './markerModel';
+
+/** In screen points at a text scale of 1. */
+export const LABEL_WIDTH = 124;
+export const LABEL_LINE_HEIGHT = 16;
+export const MAX_LABEL_LINE_COUNT = 2;
+
+const LABEL_GAP = 3;
+const NARROW_CHARACTER_WIDTH = 6.8;
+const WIDE_CHARACTER_WIDTH = 12;
+/** Han, kana and Hangul start here. */
+const FIRST_WIDE_CHARACTER_CODE = 0x2e80;
+
+const MIN_PIN_LABEL_ZOOM = 8;
+/** From this zoom a cluster is named after its best-known museum, and below it after its city. */
+const MIN_CLUSTER_LABEL_ZOOM = 11;
+/** A city this close to a marker, in screen points beyond its edge, is labelled at the marker. */
+const CITY_SNAP_DISTANCE = 10;
+
+export interface MapLabel extends Point {
+  key: string;
+  kind: 'museum' | 'city';
+  text: string;
+  /** Screen points from the position to the top of the text or, if negative, to its bottom. */
+  offsetY: number;
+}
+
+interface LayoutInput {
+  /** Best known first. */
+  markers: Marker[];
+  /** Most populous first. */
+  cities: MapCity[];
+  zoom: number;
+  language: string;
+  textScale: number;
+}
+
+interface Box {
+  x: number;
+  y: number;
+  halfWidth: number;
+  halfHeight: number;
+}
+
+function intersects(a: Box, b: Box): boolean {
+  return (
+    Math.abs(a.x - b.x) < a.halfWidth + b.halfWidth &&
+    Math.abs(a.y - b.y) < a.halfHeight + b.halfHeight
+  );
+}
+
+/** Native text cannot be measured before it is drawn. */
+function estimateTextWidth(text: string): number {
+  const isWide = text.charCodeAt(text.length >> 1) >= FIRST_WIDE_CHARACTER_CODE;
+  return text.length * (isWide ? WIDE_CHARACTER_WIDTH : NARROW_CHARACTER_WIDTH);
+}
+
+function listMarkerOffsets(marker: Marker): number[] {
+  const offset = marker.diameter / 2 + LABEL_GAP;
+  return [offset, -offset];
+}
+
+/** Places labels in order of importance, and omits any that would cover a marker or a label. */
+export function layOutLabels(input: LayoutInput): MapLabel[] {
+  const { markers, cities, zoom, language, textScale } = input;
+  const scale = getWorldScale(zoom);
+  const labels: MapLabel[] = [];
+  const labelledMarkers = new Set<Marker>();
+  const occupiedBoxes: Box[] = markers.map(({ x, y, diameter }) => ({
+    x: x * scale,
+    y: y * scale,
+    halfWidth: diameter / 2,
+    halfHeight: diameter / 2,
+  }));
+
+  function placeLabel(label: Omit<MapLabel, 'offsetY'>, offsets: number[]): void {
+    const textWidth = estimateTextWidth(label.text);
+    const lineCount = textWidth > LABEL_WIDTH ? MAX_LABEL_LINE_COUNT : 1;
+    const halfWidth = (Math.min(textWidth, LABEL_WIDTH) * textScale) / 2 + LABEL_GAP;
+    const halfHeight = (lineCount * LABEL_LINE_HEIGHT * textScale) / 2;
+    for (const offsetY of offsets) {
+      const y = label.y * scale + offsetY + Math.sign(offsetY) * halfHeight;
+      const box = { x: label.x * scale, y, halfWidth, halfHeight };
+      if (occupiedBoxes.some((occupied) => intersects(box, occupied))) continue;
+      occupiedBoxes.push(box);
+      labels.push({ ...label, offsetY });
+      return;
+    }
+  }
+
+  for (const marker of markers) {
+    if (zoom < (marker.museumCount === 1 ? MIN_PIN_LABEL_ZOOM : MIN_CLUSTER_LABEL_ZOOM)) continue;
+    const name = getMuseumName(marker.topMuseum, language);
+    const text = marker.museumCount === 1 ? name : `${name} +${marker.museumCount - 1}`;
+    const { key, x, y } = marker;
+    placeLabel({ key, kind: 'museum', text, x, y }, listMarkerOffsets(marker));
+    labelledMarkers.add(marker);
+  }
+
+  for (const city of cities) {
+    const marker = markers.find(({ x, y, diameter }) => {
+      const reach = (diameter / 2 + CITY_SNAP_DISTANCE) / scale;
+      return Math.abs(x - city.x) < reach && Math.abs(y - city.y) < reach;
+    });
+    if (marker && labelledMarkers.has(marker)) continue;
+    const { x, y } = marker ?? city;
+    const key = `city-${city.id}/${Math.floor(city.x)}`;
+    const offsets = marker ? listMarkerOffsets(marker) : [1, -1];
+    placeLabel({ key, kind: 'city', text: city.name, x, y }, offsets);
+    if (marker) labelledMarkers.add(marker);
+  }
+  return labels;
+}

@@ -1,0 +1,67 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+
+import { projectToCoordinates, projectToWorld, wrapNear } from '../../domain/mercator';
+import type { Coordinates } from '../../domain/types';
+import { usePack } from '../../hooks/PackProvider';
+import { listMapMuseums, type MapMuseum } from '../../pack/map/mapMuseum';
+import { listMarkers } from '../../pack/map/markers';
+import { listNearestMuseums, sortByDistance } from '../../pack/map/nearestMuseums';
+import { type CameraPosition, containsPoint, getVisibleBounds, type Size } from './viewport';
+
+const LIST_LENGTH = 30;
+/** Above a country or a continent, the distance from the map's centre means nothing. */
+const MIN_CENTER_ORIGIN_ZOOM = 8;
+
+export interface NearbyList {
+  /** What the distances are measured from; with `none` the list is in order of fame. */
+  origin: 'user' | 'mapCenter' | 'none';
+  museums: (MapMuseum & { distanceM?: number })[];
+}
+
+interface NearbyListOptions {
+  position: CameraPosition;
+  size: Size;
+  fix: Coordinates | null;
+  filterMuseums: MapMuseum[] | null;
+}
+
+export function useNearbyList(options: NearbyListOptions): {
+  list: NearbyList | undefined;
+  isError: boolean;
+} {
+  const { position, size, fix, filterMuseums } = options;
+  const { manifest, database } = usePack();
+  const bounds = getVisibleBounds(position, size);
+  const fixPoint = fix && projectToWorld(fix);
+  const isUserInView =
+    fixPoint && containsPoint(bounds, { x: wrapNear(fixPoint.x, position.x), y: fixPoint.y });
+  const userOrigin = isUserInView ? fix : null;
+
+  async function listByDistance(origin: Coordinates): Promise<NearbyList['museums']> {
+    if (filterMuseums) return sortByDistance(filterMuseums, origin).slice(0, LIST_LENGTH);
+    return listNearestMuseums(database, origin, LIST_LENGTH);
+  }
+
+  async function listBestKnown(): Promise<MapMuseum[]> {
+    if (filterMuseums) return [...filterMuseums].sort((a, b) => a.museumIndex - b.museumIndex);
+    const markers = await listMarkers(database, bounds, Math.floor(position.zoom) + 1);
+    const museumIds = markers.slice(0, LIST_LENGTH).map(({ topMuseum }) => topMuseum.id);
+    return listMapMuseums(database, museumIds);
+  }
+
+  async function readList(): Promise<NearbyList> {
+    if (userOrigin) return { origin: 'user', museums: await listByDistance(userOrigin) };
+    const bestKnown = position.zoom < MIN_CENTER_ORIGIN_ZOOM ? await listBestKnown() : [];
+    if (bestKnown.length > 0) return { origin: 'none', museums: bestKnown };
+    return { origin: 'mapCenter', museums: await listByDistance(projectToCoordinates(position)) };
+  }
+
+  const filterIds = filterMuseums?.map(({ id }) => id);
+  const { data, isError } = useQuery({
+    queryKey: ['map', 'nearby', manifest.version, userOrigin ?? position, filterIds],
+    queryFn: readList,
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+  });
+  return { list: data, isError };
+}
