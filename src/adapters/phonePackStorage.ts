@@ -24,8 +24,13 @@ async function openDatabase(directory: Directory, fileNames: string[]): Promise<
   const [mainName, ...attachedNames] = fileNames;
   if (mainName === undefined) throw new Error('fileNames is empty');
   const directoryPath = decodeURIComponent(new URL(directory.uri).pathname).replace(/\/$/, '');
-  // A cached connection would still have the previous pack's files attached.
-  const connection = await openDatabaseAsync(mainName, { useNewConnection: true }, directoryPath);
+  const options = {
+    // A cached connection would still have the previous pack's files attached.
+    useNewConnection: true,
+    // FTS5 finalizes its own statements on close, and finalizing them twice crashes.
+    finalizeUnusedStatementsBeforeClosing: false,
+  };
+  const connection = await openDatabaseAsync(mainName, options, directory.uri);
   for (const [index, fileName] of attachedNames.entries()) {
     await connection.runAsync(`ATTACH DATABASE ? AS attached_${index}`, [
       `${directoryPath}/${fileName}`,

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { type ArkErrors, type } from 'arktype';
+import { type ArkError, type ArkErrors, type } from 'arktype';
 
 export interface IndexedRow<Row> {
   /** Such as `records.json[41]`. */
@@ -38,7 +38,7 @@ function normalizeRow(value: unknown): unknown {
   return Object.fromEntries(
     Object.entries(value)
       .map(([key, field]) => [key, normalizeRow(field)])
-      .filter(([, field]) => field !== null && field !== ''),
+      .filter(([, field]) => field !== undefined && field !== null && field !== ''),
   );
 }
 
@@ -56,7 +56,8 @@ function flattenOverpassElement(element: unknown): unknown {
   };
 }
 
-function readJsonArray(directory: string, fileName: string): unknown[] {
+/** An unreadable file stops the run: every reference to its rows would be reported as well. */
+function readJsonArray(directory: string, fileName: string, problems: string[]): unknown[] {
   let json: unknown;
   try {
     // TextDecoder removes a byte-order mark.
@@ -64,23 +65,33 @@ function readJsonArray(directory: string, fileName: string): unknown[] {
     json = JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
   } catch (error) {
     throw new ExportError([
+      ...problems,
       `${fileName} cannot be read as UTF-8 JSON: ${(error as Error).message}`,
     ]);
   }
   if (Array.isArray(json)) return json;
   if (!isJsonObject(json) || !Array.isArray(json.elements)) {
-    throw new ExportError([`${fileName} must be an array, or an object with an "elements" array`]);
+    throw new ExportError([
+      ...problems,
+      `${fileName} must be an array, or an object with an "elements" array`,
+    ]);
   }
   if (typeof json.remark === 'string' && json.remark.includes('error')) {
-    throw new ExportError([`${fileName} is an incomplete Overpass response: ${json.remark}`]);
+    throw new ExportError([
+      ...problems,
+      `${fileName} is an incomplete Overpass response: ${json.remark}`,
+    ]);
   }
   return json.elements.map(flattenOverpassElement);
 }
 
 /** Returns the field's path and its problem, such as `.lat must be at most 90 (was 91)`. */
-function describeError(error: ArkErrors[number], row: unknown): string {
+function describeError(error: ArkError, row: unknown): string {
   const field = error.path.map((key) => `.${String(key)}`).join('');
-  const value = error.path.reduce((parent, key) => (parent as JsonObject)[String(key)], row);
+  const value = error.path.reduce<unknown>(
+    (parent, key) => (parent as JsonObject)[String(key)],
+    row,
+  );
   if (value === undefined) return `${field} is missing`;
   const problem = error.message.replace(/ \(was .*\)$/, '');
   return `${field} ${problem} (was ${JSON.stringify(value).slice(0, MAX_VALUE_LENGTH)})`;
@@ -94,7 +105,7 @@ export function readRows<Row>(
   problems: string[],
 ): RowFile<Row> {
   const file: RowFile<Row> = { validRows: [], rejectedIds: new Set() };
-  readJsonArray(directory, fileName).forEach((value, index) => {
+  readJsonArray(directory, fileName, problems).forEach((value, index) => {
     const location = `${fileName}[${index}]`;
     const normalizedRow = normalizeRow(value);
     const row = parseRow(normalizedRow);
