@@ -1,17 +1,12 @@
-import { readFileSync } from 'node:fs';
-
 import { encodePictureAsPng } from '../../src/adapters/cardRaster';
 import type { CardSharingService } from '../../src/services/cardSharing';
+import { readNodeCardFonts } from '../../tools/runtime/nodeCardFonts';
 
 export interface FakeCardSharing extends CardSharingService {
   /** The temporary PNG files that exist now, by URI. */
   files: Map<string, Uint8Array>;
   /** What the share sheet has received, oldest first. */
   sharedFiles: { uri: string; bytes: Uint8Array }[];
-}
-
-function readFont(packagePath: string): Uint8Array {
-  return Uint8Array.from(readFileSync(`node_modules/@expo-google-fonts/${packagePath}`));
 }
 
 /** Renders real PNGs in Node and keeps them in memory. */
@@ -24,20 +19,7 @@ export function createFakeCardSharing(): FakeCardSharing {
     files,
     sharedFiles,
 
-    async readFontFiles() {
-      return {
-        faces: {
-          title: readFont('newsreader/500Medium_Italic/Newsreader_500Medium_Italic.ttf'),
-          heading: readFont('newsreader/500Medium/Newsreader_500Medium.ttf'),
-          body: readFont('inter/400Regular/Inter_400Regular.ttf'),
-          strong: readFont('inter/600SemiBold/Inter_600SemiBold.ttf'),
-        },
-        fallbacks: [
-          readFont('noto-naskh-arabic/500Medium/NotoNaskhArabic_500Medium.ttf'),
-          readFont('biz-udpgothic/400Regular/BIZUDPGothic_400Regular.ttf'),
-        ],
-      };
-    },
+    readFontFiles: async () => readNodeCardFonts(),
 
     async writeCardFile(picture, size) {
       fileCount += 1;

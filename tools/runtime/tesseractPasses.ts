@@ -7,6 +7,7 @@ const THRESHOLDING_SAUVOLA = '2';
 
 /** Must equal PASSES in TextRecognitionModule.kt, so that results here predict Android's. */
 const PASSES = [
+  { tessedit_pageseg_mode: PSM.AUTO, thresholding_method: THRESHOLDING_OTSU },
   { tessedit_pageseg_mode: PSM.AUTO, thresholding_method: THRESHOLDING_SAUVOLA },
   { tessedit_pageseg_mode: PSM.SINGLE_BLOCK, thresholding_method: THRESHOLDING_OTSU },
 ];
@@ -23,6 +24,8 @@ export async function runTesseractPasses(
     errorHandler: () => undefined,
   });
   try {
+    // Tesseract otherwise prints layout diagnostics to the console.
+    await worker.setParameters({ debug_file: '/dev/null' });
     const passes: TextPass[] = [];
     for (const parameters of PASSES) {
       await worker.setParameters(parameters);

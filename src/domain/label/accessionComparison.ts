@@ -6,7 +6,7 @@ export const ACCESSION_MARKER_PATTERN =
 
 /** "29.100.5a", "SK-A-2344", "RF 1977 12", "NG6350", "s0047V1962". */
 const NUMBER_SHAPE_PATTERN =
-  /\b(?:\d+(?:\.(?:\d+|[A-Z]{2}(?=\.)))+[a-z]{0,2}|[A-Z]{1,4}(?:-[A-Z])?-?\d{2,}(?:[.-]\d+)*|(?:RF|MI|NG|GG|KM|RCIN) \d+(?:[ .-]\d+)*|[a-z]\d{4}[A-Z]\d{4})\b/;
+  /\b(?:\d+(?:\.(?:\d+|[A-Z]{2}(?=\.)))+[a-z]{0,2}|[A-Z]{1,4}(?:-[A-Z]-\d+|-?\d{2,})(?:[.-]\d+)*|(?:RF|MI|NG|GG|KM|RCIN) \d+(?:[ .-]\d+)*|[a-z]\d{4}[A-Z]\d{4})\b/;
 
 const SIZE_PATTERN =
   /(?:\d[\d.,/ ]*(?:in\.?|[cm]m)? ?[x×+*] ?)*\d[\d.,/ ]*(?:in\b|[cme]m\b)|\d[\d.,]* ?[x×] ?\d[\d.,]*/g;

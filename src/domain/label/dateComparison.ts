@@ -15,11 +15,16 @@ const APPROXIMATION_TOLERANCE_YEARS = 5;
 const MIN_LIFE_SPAN_YEARS = 20;
 const DIGITS_BY_LOOKALIKE: Record<string, string> = { O: '0', o: '0', I: '1', l: '1', S: '5' };
 
-/** Restores a year in which recognition read a digit as a letter: "l89O". */
+/** Restores a year that recognition split ("18 75") or read with letters ("l89O"). */
 function repairYears(line: string): string {
-  return line.replace(/\b[1Il][\dOoIlS]{3}(?=s?\b)/g, (word) =>
-    /\d.*\d/.test(word) ? word.replace(/\D/g, (letter) => DIGITS_BY_LOOKALIKE[letter] ?? '') : word,
-  );
+  return line
+    .replace(/(?<=^|[a-z,.] )(1[2-9]) (\d\d)\b|(?<=^|[a-z,.] )(1[2-9]\d) (\d)\b(?!\/)/g, '$1$2$3$4')
+    .replace(/\b[1Il][\dOoIlS]{3}(?=s?\b)/g, replaceLookalikes);
+}
+
+function replaceLookalikes(word: string): string {
+  const hasTwoDigits = /\d.*\d/.test(word);
+  return hasTwoDigits ? word.replace(/\D/g, (letter) => DIGITS_BY_LOOKALIKE[letter] ?? '') : word;
 }
 
 function isLifeSpan(line: string, ranges: YearRange[], recordRanges: YearRange[]): boolean {

@@ -11,7 +11,7 @@ function createWordPattern(words: string): RegExp {
 
 export const CREDIT_PATTERN = createWordPattern(`
   gift given bequest bequeathed purchased? bought acquired acquisition presented donated lent loan
-  funds? endowment foundation collection transferred\\sfrom don legs achat acquis dépôt dono
+  funds? endowment foundation collection don legs achat acquis dépôt dono
   donazione lascito legato acquisto acquistato collezione donación legado adquirido adquisición
   colección doação coleção erworben ankauf schenkung geschenk vermächtnis leihgabe stiftung sammlung
   schenking legaat aankoop aangekocht verworven bruikleen collectie
