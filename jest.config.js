@@ -47,10 +47,10 @@ module.exports = {
       displayName: 'app',
       preset: 'jest-expo',
       testMatch: ['**/*.test.ts?(x)', `!**/${NODE_TESTS}`],
-      testEnvironment: '<rootDir>/test/support/appEnvironment.js',
       resolver: 'react-native-worklets/jest/resolver.js',
       transform: { '\\.mjs$': expoPreset.transform['\\.[jt]sx?$'] },
       setupFiles: [
+        '<rootDir>/test/support/loadCanvasKit.js',
         'react-native-gesture-handler/jestSetup.js',
         '@shopify/react-native-skia/jestSetup.js',
       ],

@@ -6,9 +6,13 @@ import { View } from 'react-native';
 
 import { createThemedStyles } from '../../ui/createThemedStyles';
 import { Icon } from '../../ui/Icon';
-import { getPercent } from '../../';
 import { Text } from '../../ui/Text';
 import { radii, spacing } from '../../ui/tokens';
+
+/** Rounds down, so that a failing value never shows its threshold. The epsilon absorbs float error. */
+function toScore(fraction: number): number {
+  return Math.floor(fraction * 100 + 1e-9);
+}
 
 interface SignalBarProps {
   label: string;
@@ -21,8 +25,8 @@ export function SignalBar({ label, value, threshold }: SignalBarProps): ReactEle
   const { t, i18n } = useLingui();
   const styles = useStyles();
   const isPassing = value >= threshold;
-  const score = getPercent(value);
-  const passMark = getPercent(threshold);
+  const score = toScore(value);
+  const passMark = toScore(threshold);
   return (
     <View
       accessible
