@@ -17,8 +17,6 @@ import { FLOATING_SHADOW, useMapColors } from './mapColors';
 import { ScaleBar } from './ScaleBar';
 import type { MapCamera } from './useMapCamera';
 
-const OPAQUE_85_PERCENT = 'D9';
-
 interface MapControlsProps {
   camera: MapCamera;
   isLocating: boolean;
@@ -38,7 +36,7 @@ export function MapControls({ camera, isLocating, onLocatePress }: MapControlsPr
 
   return (
     <View style={styles.controls}>
-      <View style={[styles.legend, { backgroundColor: land + OPAQUE_85_PERCENT }]}>
+      <View style={[styles.legend, { backgroundColor: land }]}>
         <ScaleBar camera={camera} />
         <Text variant="barLabel" color="textSecondary" style={styles.attribution}>
           {t`© OpenStreetMap contributors`}

@@ -33,10 +33,10 @@ export function PlaceRow(props: PlaceRowProps): ReactElement {
   const { glyph, glyphColor = 'textSecondary', name, details, distance, onPress } = props;
   const { colors } = useTheme();
   const isLargeText = useIsLargeText();
-  const subtitle = joinDetails(isLargeText ? [distance, ...details] : details);
+  const subtitle = joinDetails(isLargeText ? [...details, distance] : details);
   return (
     <Touchable
-      label={[name, distance, ...details].filter(Boolean).join(', ')}
+      label={[name, ...details, distance].filter(Boolean).join(', ')}
       onPress={onPress}
       style={styles.row}
     >

@@ -74,6 +74,7 @@ export const NearbySheet = memo(function NearbySheet(props: NearbySheetProps): R
       <SheetHeader title={titles[list?.origin ?? 'user']} isExpanded={isExpanded} />
       <BottomSheetFlatList<NearbyList['museums'][number]>
         testID="map-nearby-list"
+        style={styles.list}
         data={list?.museums}
         keyExtractor={({ id }) => id}
         initialNumToRender={INITIAL_ROW_COUNT}
@@ -110,5 +111,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   title: { flex: 1 },
+  list: { backgroundColor: colors.surface },
   emptyMessage: { paddingHorizontal: spacing.margin, paddingVertical: spacing.sm },
 }));

@@ -14,36 +14,16 @@ import { LoadErrorState } from '../../components/LoadErrorState';
 import { getDistanceM } from '../../domain/geo';
 import type { Coordinates } from '../../domain/types';
 import { usePack } from '../../hooks/PackProvider';
-import type { Database } from '../../pack/database';
-import { type MapCity, searchCities } from '../../pack/map/cities';
+import type { MapCity } from '../../pack/map/cities';
 import type { MapMuseum } from '../../pack/map/mapMuseum';
-import { searchMuseums } from '../../pack/map/searchMuseums';
 import { createThemedStyles } from '../../ui/createThemedStyles';
 import { EmptyState } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
 import { SearchField } from '../../ui/TextField';
 import { spacing } from '../../ui/tokens';
 import { useAnnouncement } from '../../ui/useAnnouncement';
+import { readSearchResults } from './mapQueries';
 import { MuseumRow, PlaceRow } from './MuseumRow';
-
-const MUSEUM_LIMIT = 40;
-const CITY_LIMIT = 2;
-/** Shorter text starts the names of too many cities. */
-const MIN_CITY_TEXT_LENGTH = 4;
-
-interface SearchResults {
-  text: string;
-  cities: MapCity[];
-  museums: MapMuseum[];
-}
-
-async function readResults(database: Database, text: string): Promise<SearchResults> {
-  const [cities, museums] = await Promise.all([
-    text.length >= MIN_CITY_TEXT_LENGTH ? searchCities(database, text, CITY_LIMIT) : [],
-    searchMuseums(database, text, MUSEUM_LIMIT),
-  ]);
-  return { text, cities, museums };
-}
 
 interface SearchModalProps {
   fix: Coordinates | null;
@@ -63,7 +43,7 @@ export function SearchModal(props: SearchModalProps): ReactElement {
   const trimmedText = text.trim();
   const { data, isError, refetch } = useQuery({
     queryKey: ['map', 'search', manifest.version, trimmedText],
-    queryFn: () => readResults(database, trimmedText),
+    queryFn: () => readSearchResults(database, trimmedText),
     placeholderData: keepPreviousData,
     gcTime: 0,
   });

@@ -94,8 +94,7 @@ export function layOutLabels(input: LayoutInput): MapLabel[] {
 
   for (const marker of markers) {
     if (zoom < (marker.museumCount === 1 ? MIN_PIN_LABEL_ZOOM : MIN_CLUSTER_LABEL_ZOOM)) continue;
-    const name = getMuseumName(marker.topMuseum, language);
-    const text = marker.museumCount === 1 ? name : `${name} +${marker.museumCount - 1}`;
+    const text = getMuseumName(marker.topMuseum, language);
     const { key, x, y } = marker;
     placeLabel({ key, kind: 'museum', text, x, y }, listMarkerOffsets(marker));
     labelledMarkers.add(marker);

@@ -2,11 +2,10 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { usePack } from '../../hooks/PackProvider';
-import type { Database } from '../../pack/database';
-import { listCities, type MapCity } from '../../pack/map/cities';
+import type { MapCity } from '../../pack/map/cities';
 import { listChecklistMuseums, listMapMuseums, type MapMuseum } from '../../pack/map/mapMuseum';
-import { listMarkers, type MapMarker } from '../../pack/map/markers';
 import { useCollectedMuseums } from '../../store/collectionQueries';
+import { readViewport, type ViewportData } from './mapQueries';
 import { createMarkers, type Marker, sortByLeafIndex } from './markerModel';
 import type { Viewport } from './viewport';
 
@@ -22,23 +21,8 @@ export interface MapContent {
   isError: boolean;
 }
 
-export interface ViewportData {
-  markers: MapMarker[];
-  cities: MapCity[];
-  zoom: number;
-}
-
 const EMPTY_VIEWPORT_DATA: ViewportData = { markers: [], cities: [], zoom: 0 };
 const NO_MUSEUMS: MapMuseum[] = [];
-
-async function readViewport(database: Database, viewport: Viewport): Promise<ViewportData> {
-  const level = Math.floor(viewport.zoom);
-  const [markers, cities] = await Promise.all([
-    listMarkers(database, viewport, level),
-    listCities(database, viewport, level),
-  ]);
-  return { markers, cities, zoom: viewport.zoom };
-}
 
 export function useMapContent(viewport: Viewport, filter: MapFilter | null): MapContent {
   const { manifest, database } = usePack();

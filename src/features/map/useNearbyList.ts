@@ -6,9 +6,9 @@ import { usePack } from '../../hooks/PackProvider';
 import { listMapMuseums, type MapMuseum } from '../../pack/map/mapMuseum';
 import { listMarkers } from '../../pack/map/markers';
 import { listNearestMuseums, sortByDistance } from '../../pack/map/nearestMuseums';
+import { NEARBY_LIMIT } from './mapQueries';
 import { type CameraPosition, containsPoint, getVisibleBounds, type Size } from './viewport';
 
-const LIST_LENGTH = 30;
 /** Above a country or a continent, the distance from the map's centre means nothing. */
 const MIN_CENTER_ORIGIN_ZOOM = 8;
 
@@ -38,14 +38,14 @@ export function useNearbyList(options: NearbyListOptions): {
   const userOrigin = isUserInView ? fix : null;
 
   async function listByDistance(origin: Coordinates): Promise<NearbyList['museums']> {
-    if (filterMuseums) return sortByDistance(filterMuseums, origin).slice(0, LIST_LENGTH);
-    return listNearestMuseums(database, origin, LIST_LENGTH);
+    if (filterMuseums) return sortByDistance(filterMuseums, origin).slice(0, NEARBY_LIMIT);
+    return listNearestMuseums(database, origin, NEARBY_LIMIT);
   }
 
   async function listBestKnown(): Promise<MapMuseum[]> {
     if (filterMuseums) return [...filterMuseums].sort((a, b) => a.museumIndex - b.museumIndex);
     const markers = await listMarkers(database, bounds, Math.floor(position.zoom) + 1);
-    const museumIds = markers.slice(0, LIST_LENGTH).map(({ topMuseum }) => topMuseum.id);
+    const museumIds = markers.slice(0, NEARBY_LIMIT).map(({ topMuseum }) => topMuseum.id);
     return listMapMuseums(database, museumIds);
   }
 

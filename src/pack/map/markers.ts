@@ -66,7 +66,7 @@ export async function listMarkers(
   }));
 }
 
-/** Every member of `marker`, best known first. Use it for small clusters only. */
+/** The members of a small cluster, best known first. It scans the table; an index costs 1 MB. */
 export function listMarkerMuseums(database: Database, marker: MapMarker): Promise<MapMuseum[]> {
   return selectMapMuseums(
     database,

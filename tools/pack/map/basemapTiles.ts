@@ -17,6 +17,8 @@ const MUSEUM_MARGIN = 0.06;
 /** In tile units. Smaller islands would be specks of a few screen points. */
 const MIN_RING_SIZE = 24;
 
+const MIN_RIVER_LEVEL = 3;
+
 const TILING_OPTIONS = {
   extent: TILE_EXTENT,
   tolerance: 5,
@@ -136,7 +138,7 @@ export function buildBasemapTiles(museums: Point[]): TileRow[] {
         ...tile,
         readPath(land, ...tile),
         readPath(lakes, ...tile),
-        readPath(rivers, ...tile),
+        level >= MIN_RIVER_LEVEL ? readPath(rivers, ...tile) : '',
         readPath(borders, ...tile),
       ];
     }),

@@ -10,9 +10,9 @@ import { MAX_ZOOM } from '../../../src/pack/map/mapFormat';
 const MIN_POPULATION = 15_000;
 const MAX_OUTSKIRTS_DISTANCE_KM = 8;
 /** Screen points between a label and the label of any larger city. */
-const LABEL_SPACING = 72;
+const LABEL_SPACING = 48;
 /** A city of this population can be labelled at zoom 0; each further zoom admits a third of it. */
-const ZOOM_0_POPULATION = 30_000_000;
+const ZOOM_0_POPULATION = 20_000_000;
 const GEONAMES_DISTRICT_CODE = 'PPLX';
 
 export interface City extends Coordinates {

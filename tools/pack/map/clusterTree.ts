@@ -5,7 +5,7 @@ import type { Coordinates, Point } from '../../../src/domain/types';
 import { MAX_ZOOM } from '../../../src/pack/map/mapFormat';
 
 /** In screen points; wider than the largest cluster marker. */
-const CLUSTER_RADIUS = 54;
+const CLUSTER_RADIUS = 48;
 
 type MuseumPoint = { museumIndex: number };
 type ClusterIndex = Supercluster<MuseumPoint, object>;

@@ -65,7 +65,6 @@ CREATE VIRTUAL TABLE map_city_search USING fts5(
 
 /** Created after the rows, which fills the index pages completely. */
 export const MAP_INDEXES = `
-CREATE UNIQUE INDEX map_museums_by_leaf ON map_museums (leaf_index);
 CREATE INDEX map_museums_with_checklist ON map_museums (leaf_index) WHERE has_checklist;
 CREATE INDEX map_cities_by_tile ON map_cities (min_zoom, tile_x, tile_y);
 CREATE UNIQUE INDEX map_tiles_by_tile ON map_tiles (level, tile_x, tile_y);
