@@ -28,26 +28,43 @@ interface AiClientOptions {
 
 type RequestBody = AskRequest | EstimateRequest | DescribePhotoRequest;
 
-/** The timeout covers the upload and the whole response body. */
-async function postJson(url: string, body: RequestBody): Promise<{ status: number; text: string }> {
-  const controller = new AbortController();
-  const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+interface TextResponse {
+  status: number;
+  text: string;
+}
+
+async function postJson(
+  url: string,
+  body: RequestBody,
+  signal: AbortSignal,
+): Promise<TextResponse> {
   try {
     const response = await fetch(url, {
       method: 'POST',
       headers: { 'Content-Type': 'application/json' },
       body: JSON.stringify(body),
       credentials: 'omit',
-      signal: controller.signal,
+      signal,
     });
     return { status: response.status, text: await response.text() };
   } catch (cause) {
-    throw controller.signal.aborted
-      ? new AiError('timeout', `POST ${url} exceeded ${REQUEST_TIMEOUT_MS} ms`)
-      : new AiError('unreachable', `POST ${url} received no response`, { cause });
-  } finally {
-    clearTimeout(timer);
+    throw new AiError('unreachable', `POST ${url} received no response`, { cause });
   }
+}
+
+// The timer itself rejects, because Expo's `response.text()` never settles on Android once the
+// request has been aborted or the connection has dropped.
+function postWithTimeout(url: string, body: RequestBody): Promise<TextResponse> {
+  return new Promise((resolve, reject) => {
+    const controller = new AbortController();
+    const timer = setTimeout(() => {
+      reject(new AiError('timeout', `POST ${url} exceeded ${REQUEST_TIMEOUT_MS} ms`));
+      controller.abort();
+    }, REQUEST_TIMEOUT_MS);
+    postJson(url, body, controller.signal)
+      .then(resolve, reject)
+      .finally(() => clearTimeout(timer));
+  });
 }
 
 function parseJson(url: string, text: string): unknown {
@@ -65,7 +82,7 @@ export function createAiClient({ serverUrl, compressPhoto }: AiClientOptions): A
     validateReply: (data: unknown) => Reply | ArkErrors,
   ): Promise<Reply> {
     const url = serverUrl.replace(/\/$/, '') + path;
-    const { status, text } = await postJson(url, body);
+    const { status, text } = await postWithTimeout(url, body);
     if (status !== 200) {
       const reason = FAILURE_REASON_BY_STATUS[status] ?? 'serverError';
       throw new AiError(reason, `POST ${url} returned status ${status}`);

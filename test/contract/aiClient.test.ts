@@ -31,6 +31,16 @@ it('times out after 20 seconds', async () => {
   expect(onError).toHaveBeenCalledWith(expect.objectContaining({ reason: 'timeout' }));
 });
 
+it('times out when the body never arrives', async () => {
+  fetchSpy.mockResolvedValue(new Response(new ReadableStream()));
+  const onError = jest.fn();
+  client.ask(ASK_REQUEST).catch(onError);
+
+  await jest.advanceTimersByTimeAsync(20_000);
+
+  expect(onError).toHaveBeenCalledWith(expect.objectContaining({ reason: 'timeout' }));
+});
+
 it('reports a network error as unreachable', async () => {
   fetchSpy.mockRejectedValue(new TypeError('Network request failed'));
 
