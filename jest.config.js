@@ -16,6 +16,8 @@ const TRANSPILED_PACKAGES = [
   'geokdbush',
   'tinyqueue',
   'geojson-vt',
+  '@rapideditor/country-coder',
+  '@gorhom',
   'react-error-boundary',
 ];
 

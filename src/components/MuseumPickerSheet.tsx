@@ -21,7 +21,7 @@ import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { SearchField } from '../ui/TextField';
 
-const MAX_RESULT_COUNT = 8;
+const MAX_RESULT_COUNT = 6;
 
 interface MuseumPickerSheetProps {
   title: string;

@@ -10,6 +10,9 @@ const PORTS = { PREVIEW_PORT: '18082', PHONE_PORT: '18081', SERVER_PORT: '18787'
 const START_TIMEOUT_MS = 600_000;
 const ACTION_TIMEOUT_MS = 60_000;
 
+/** LiteRT writes its start-up notices to stderr, which Emscripten maps to `console.error`. */
+const LITERT_LOG_PATTERN = /^((INFO|WARNING): |$)/;
+
 export interface Preview {
   url: string;
   browser: Browser;
@@ -61,9 +64,25 @@ export async function startPreview(): Promise<Preview> {
   const url = process.env.PREVIEW_URL ?? (await startDevCommand());
   const browser = await chromium.launch({
     executablePath: findChromium(),
-    args: ['--enable-unsafe-swiftshader', '--disable-quic'],
+    args: ['--enable-unsafe-swiftshader', '--disable-gpu-compositing', '--disable-quic'],
   });
   return { url, browser };
+}
+
+let bundleRequest: Promise<string> | undefined;
+
+/** Metro serializes the bundle on every request, and hot reloading would change a page in use. */
+async function serveFixedBundle(page: Page): Promise<void> {
+  await page.routeWebSocket(/./, () => undefined);
+  await page.route(/index\.ts\.bundle/, async (route) => {
+    bundleRequest ??= route
+      .fetch({ timeout: START_TIMEOUT_MS })
+      .then((response) => response.text());
+    await route.fulfill({
+      body: await bundleRequest,
+      contentType: 'text/javascript; charset=utf-8',
+    });
+  });
 }
 
 /** Opens the app in a phone-sized page. `errors` collects console errors and outside requests. */
@@ -74,13 +93,16 @@ export async function openApp(
   const { scenario, language = 'en-GB', fontScale = 1, isSmallPhone } = options;
   const page = await browser.newPage({
     viewport: isSmallPhone ? { width: 320, height: 568 } : { width: 390, height: 844 },
-    deviceScaleFactor: 2,
+    deviceScaleFactor: Number(process.env.PIXEL_RATIO ?? 1),
     reducedMotion: 'reduce',
     timezoneId: 'America/New_York',
   });
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
   const errors: string[] = [];
-  page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
+  page.on('console', (message) => {
+    if (message.type() === 'error' && !LITERT_LOG_PATTERN.test(message.text()))
+      errors.push(message.text());
+  });
   page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
   await page.route(
     (requestUrl) => requestUrl.hostname !== 'localhost',
@@ -89,6 +111,8 @@ export async function openApp(
       return route.abort();
     },
   );
+
+  await serveFixedBundle(page);
 
   const session = await page.context().newCDPSession(page);
   const insets = isSmallPhone ? { top: 20, bottom: 0 } : { top: 47, bottom: 34 };

@@ -162,7 +162,7 @@ export function ComparisonSlider({
 
 const styles = StyleSheet.create({
   container: { gap: spacing.xs + 2 },
-  stage: { alignItems: 'center', borderRadius: radii.control, overflow: 'hidden' },
+  stage: { alignItems: 'center', borderRadius: radii.image, overflow: 'hidden' },
   divider: {
     position: 'absolute',
     top: 0,

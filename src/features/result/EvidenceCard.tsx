@@ -26,7 +26,7 @@ const SIGNAL_LABELS: Record<keyof Signals, MessageDescriptor> = {
 const SIGNAL_NAMES = Object.keys(SIGNAL_LABELS) as (keyof Signals)[];
 
 const REASON_TEXTS: Record<OutcomeReason['kind'], MessageDescriptor> = {
-  signalsAgree: msg`Your photo matches this record, and no other comes close.`,
+  signalsAgree: msg`No other record comes close.`,
   moderateLikeness: msg`Overall likeness is too low to be sure.`,
   singleSignal: msg`It looks alike, but only one other signal supports it.`,
   similarRecord: msg`Another record looks almost the same.`,

@@ -51,7 +51,7 @@ export function OutlinedPhoto({ scan, size }: { scan: Scan; size: Size }): React
       aria-label={t`Your photo`}
       style={{
         ...size,
-        borderRadius: radii.control,
+        borderRadius: radii.image,
         overflow: 'hidden',
         backgroundColor: colors.surfaceSunken,
       }}

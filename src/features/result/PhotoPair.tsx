@@ -13,7 +13,7 @@ import { Touchable } from '../../ui/Touchable';
 import { OutlinedPhoto } from './OutlinedPhoto';
 import { useContentWidth } from './useContentWidth';
 
-const MIN_PANE_ASPECT_RATIO = 0.82;
+const MIN_PANE_ASPECT_RATIO = 0.92;
 const MAX_PANE_ASPECT_RATIO = 1.25;
 
 /** The user's photo beside the museum's image. */
@@ -53,7 +53,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row', gap: spacing.sm },
   column: { flex: 1, gap: spacing.xs + 2 },
   record: {
-    borderRadius: radii.control,
+    borderRadius: radii.image,
     overflow: 'hidden',
     backgroundColor: colors.surfaceSunken,
   },

@@ -52,4 +52,4 @@ export function UnrecognisedResult({
   );
 }
 
-const styles = StyleSheet.create({ introduction: { alignItems: 'center', gap: spacing.sm } });
+const styles = StyleSheet.create({ introduction: { alignItems: 'center', gap: spacing.md } });

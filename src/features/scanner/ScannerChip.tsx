@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../ui/Text';
 import { overlayColors, radii, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
+import { useIsLargeText } from '../../ui/useIsLargeText';
 
 interface ScannerChipProps {
   label: string;
@@ -20,10 +21,15 @@ export function ScannerChip({
   onPress,
   testID,
 }: ScannerChipProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const chip = (
     <View style={styles.chip}>
       {leading}
-      <Text variant="captionStrong" numberOfLines={2} style={styles.label}>
+      <Text
+        variant="captionStrong"
+        numberOfLines={isLargeText ? undefined : 1}
+        style={styles.label}
+      >
         {label}
       </Text>
       {trailing}
