@@ -14,6 +14,7 @@ import { useScan } from '../../store/finds';
 import { Header } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
 import { Composer } from './Composer';
+import { ConversationTitle } from './ConversationTitle';
 import { PhotoCheckbox } from './PhotoCheckbox';
 import { Transcript } from './Transcript';
 import { useAskRequest } from './useAskRequest';
@@ -31,12 +32,17 @@ function Conversation({ title, record, scan }: ConversationProps): ReactElement 
 
   function sendQuestion(text: string): void {
     Keyboard.dismiss();
-    request.start({ text, photoPath: includesPhoto && scan ? scan.photoPath : null });
+    request.start({
+      text,
+      answerIndex: answers.length,
+      photoPath: includesPhoto && scan ? scan.photoPath : null,
+    });
   }
 
+  const hasBegun = answers.length > 0 || request.isPending;
+  const header = <Header title={hasBegun ? <ConversationTitle record={record} /> : title} />;
   const footer = (
     <>
-      {scan && <PhotoCheckbox scan={scan} isChecked={includesPhoto} onChange={setIncludesPhoto} />}
       <Composer
         // A new answer remounts the composer, which then reads the cleared draft.
         key={answers.length}
@@ -44,13 +50,18 @@ function Conversation({ title, record, scan }: ConversationProps): ReactElement 
         isPending={request.isPending}
         canSend={request.isConnected}
         onSend={sendQuestion}
+        accessory={
+          scan && (
+            <PhotoCheckbox scan={scan} isChecked={includesPhoto} onChange={setIncludesPhoto} />
+          )
+        }
       />
       <GateCaption status={request.gateStatus} />
     </>
   );
 
   return (
-    <Screen header={<Header title={title} />} footer={footer} isScrollable={false}>
+    <Screen header={header} footer={footer} isScrollable={false}>
       <Transcript record={record} answers={answers} request={request} onSend={sendQuestion} />
       {request.resolveConsent && <AiConsentSheet onResolve={request.resolveConsent} />}
     </Screen>

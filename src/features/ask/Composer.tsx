@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { MAX_QUESTION_LENGTH } from '../../services/aiProtocol';
@@ -20,9 +20,17 @@ interface ComposerProps {
   isPending: boolean;
   canSend: boolean;
   onSend: (text: string) => void;
+  /** Shown below the text, beside the send button. */
+  accessory: ReactNode;
 }
 
-export function Composer({ recordId, isPending, canSend, onSend }: ComposerProps): ReactElement {
+export function Composer({
+  recordId,
+  isPending,
+  canSend,
+  onSend,
+  accessory,
+}: ComposerProps): ReactElement {
   const { t, i18n } = useLingui();
   const styles = useStyles();
   const draft = useDraft(recordId);
@@ -33,7 +41,7 @@ export function Composer({ recordId, isPending, canSend, onSend }: ComposerProps
   return (
     <>
       {draft.hasSaveError && <SaveErrorNotice />}
-      <View style={styles.row}>
+      <View style={styles.composer}>
         <TextField
           multiline
           label={t`Ask about this work`}
@@ -43,28 +51,46 @@ export function Composer({ recordId, isPending, canSend, onSend }: ComposerProps
           maxLength={MAX_QUESTION_LENGTH}
           style={styles.field}
         />
-        <Touchable
-          label={t({ message: 'Send', comment: 'Button that sends a question to the AI' })}
-          disabled={!canSend || question === ''}
-          onPress={() => onSend(question)}
-          style={styles.sendButton}
-          testID="ask-send"
-        >
-          <Icon glyph={ArrowUp} color="onAccent" />
-        </Touchable>
+        <View style={styles.toolbar}>
+          <View style={styles.accessory}>{accessory}</View>
+          {visibleText.length >= COUNTER_MIN_LENGTH && (
+            <Text variant="barLabel" color="textSecondary">
+              {`${i18n.number(visibleText.length)}/${i18n.number(MAX_QUESTION_LENGTH)}`}
+            </Text>
+          )}
+          <Touchable
+            label={t({ message: 'Send', comment: 'Button that sends a question to the AI' })}
+            disabled={!canSend || question === ''}
+            onPress={() => onSend(question)}
+            style={styles.sendButton}
+            testID="ask-send"
+          >
+            <Icon glyph={ArrowUp} color="onAccent" />
+          </Touchable>
+        </View>
       </View>
-      {visibleText.length >= COUNTER_MIN_LENGTH && (
-        <Text variant="caption" color="textSecondary" isCentered>
-          {`${i18n.number(visibleText.length)}/${i18n.number(MAX_QUESTION_LENGTH)}`}
-        </Text>
-      )}
     </>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
-  field: { flex: 1, paddingEnd: spacing.lg },
+  composer: {
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  field: { borderWidth: 0, paddingEnd: spacing.lg },
+  toolbar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginTop: -spacing.sm,
+    paddingStart: spacing.lg,
+    paddingEnd: spacing.sm,
+    paddingBottom: spacing.sm,
+  },
+  accessory: { flex: 1 },
   sendButton: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -48,7 +48,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     alignSelf: 'flex-start',
     gap: spacing.sm,
-    marginVertical: -spacing.sm,
+    maxWidth: '100%',
   },
   label: { flexShrink: 1 },
   photo: { width: 32, height: 32, borderRadius: radii.image },

@@ -4,15 +4,14 @@ import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-nati
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { AiRequestNotice } from '../../components/AiRequestNotice';
-import { WorkBanner } from '../../components/WorkBanner';
 import type { ArtRecord } from '../../domain/catalogue';
 import type { AiRequest } from '../../hooks/useAiRequest';
 import type { AiAnswer } from '../../store/aiAnswers';
-import { Divider } from '../../ui/Divider';
 import { MAX_CONTENT_WIDTH, spacing } from '../../ui/tokens';
 import { Exchange } from './Exchange';
 import { Suggestions } from './Suggestions';
 import type { Question } from './useAskRequest';
+import { WorkHero } from './WorkHero';
 
 interface TranscriptProps {
   record: ArtRecord;
@@ -27,7 +26,9 @@ export function Transcript({ record, answers, request, onSend }: TranscriptProps
   const isReducedMotion = useReducedMotion();
   const { pendingInput, isConnected, isPending, error } = request;
   const hasNotice = !isPending && (!isConnected || error !== null);
-  const latestAnswer = isPending || hasNotice ? undefined : answers.at(-1);
+  // The saved answer appears just before its request stops being pending.
+  const pendingQuestion = pendingInput?.answerIndex === answers.length ? pendingInput : null;
+  const latestAnswer = pendingQuestion || hasNotice ? undefined : answers.at(-1);
 
   // Scrolling to the start of the newest item, not to the end, shows a long answer's first line.
   function scrollToItem({ nativeEvent }: LayoutChangeEvent): void {
@@ -45,16 +46,15 @@ export function Transcript({ record, answers, request, onSend }: TranscriptProps
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     >
-      <WorkBanner record={record} />
-      <Divider />
+      {answers.length === 0 && !isPending && <WorkHero record={record} />}
       {answers.map((answer) => (
         <View key={answer.id} onLayout={answer === latestAnswer ? scrollToItem : undefined}>
           <Exchange record={record} question={answer.prompt} answer={answer.text} />
         </View>
       ))}
-      {pendingInput && (
+      {pendingQuestion && (
         <View onLayout={scrollToItem}>
-          <Exchange record={record} question={pendingInput.text} answer={null} />
+          <Exchange record={record} question={pendingQuestion.text} answer={null} />
         </View>
       )}
       {hasNotice && (

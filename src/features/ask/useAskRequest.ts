@@ -11,6 +11,8 @@ import { useAppStore } from '../../store/StoreProvider';
 
 export interface Question {
   text: string;
+  /** The index that its answer will have in the conversation. */
+  answerIndex: number;
   /** Null unless the user chose to include the photo. */
   photoPath: string | null;
 }

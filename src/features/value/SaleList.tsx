@@ -34,7 +34,7 @@ function SaleRow({ sale, onOpenSource }: SaleRowProps): ReactElement {
     <View style={styles.texts}>
       <View style={styles.figures}>
         <Text variant="heading">{amount}</Text>
-        <Text>{date}</Text>
+        <Text color="textSecondary">{date}</Text>
       </View>
       <Text variant="caption" color="textSecondary">
         {source}

@@ -6,7 +6,6 @@ import { AiConsentSheet } from '../../components/AiConsentSheet';
 import { AiRequestNotice } from '../../components/AiRequestNotice';
 import { GateCaption } from '../../components/GateCaption';
 import { RecordUnavailableScreen } from '../../components/RecordUnavailableScreen';
-import { WorkBanner } from '../../components/WorkBanner';
 import type { ArtRecord, AuctionSale } from '../../domain/catalogue';
 import { useAiRequest } from '../../hooks/useAiRequest';
 import { useRecord, useSales } from '../../hooks/useCatalogue';
@@ -21,6 +20,7 @@ import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { EstimateCard } from './EstimateCard';
 import { SaleList } from './SaleList';
+import { WorkBanner } from './WorkBanner';
 
 interface WorkValueProps {
   title: string;

@@ -4,6 +4,7 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import Globe from 'lucide-react-native/icons/globe';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AiConsentSheet } from '../../components/AiConsentSheet';
 import { AiRequestNotice } from '../../components/AiRequestNotice';
@@ -16,7 +17,6 @@ import { useScan } from '../../store/finds';
 import { usePhotoUri } from '../../store/photos';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
-import { createThemedStyles } from '../../ui/createThemedStyles';
 import { Header } from '../../ui/Header';
 import { ListRow } from '../../ui/ListRow';
 import { Loading } from '../../ui/Loading';
@@ -24,7 +24,6 @@ import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
-import { radii } from '../../ui/tokens';
 import { useWebSearch } from './useWebSearch';
 
 function PhotoDescription({ description, searchQuery }: DescribePhotoReply): ReactElement {
@@ -42,7 +41,6 @@ function PhotoDescription({ description, searchQuery }: DescribePhotoReply): Rea
 
 function PhotoSearch({ title, scan }: { title: string; scan: Scan }): ReactElement {
   const { t } = useLingui();
-  const styles = useStyles();
   const photoUri = usePhotoUri(scan);
   const { request, reply, openSearch, hasLinkError } = useWebSearch(scan);
 
@@ -93,12 +91,4 @@ export function WebSearchScreen({ route }: ScreenProps<'WebSearch'>): ReactEleme
   return scan && <PhotoSearch title={t`Search web`} scan={scan} />;
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  photo: {
-    flexGrow: 1,
-    minHeight: 180,
-    maxHeight: 420,
-    borderRadius: radii.card,
-    backgroundColor: colors.surfaceSunken,
-  },
-}));
+const styles = StyleSheet.create({ photo: { flexGrow: 4, minHeight: 180, maxHeight: 440 } });

@@ -2,12 +2,12 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getRecordTitle, type ArtRecord } from '../domain/catalogue';
-import { isolateText } from '../i18n/isolateText';
-import { Text } from '../ui/Text';
-import { radii, spacing } from '../ui/tokens';
-import { useIsLargeText } from '../ui/useIsLargeText';
-import { RecordImage } from './RecordImage';
+import { RecordImage } from '../../components/RecordImage';
+import { getRecordTitle, type ArtRecord } from '../../domain/catalogue';
+import { formatByline } from '../../i18n/formatByline';
+import { Text } from '../../ui/Text';
+import { radii, spacing } from '../../ui/tokens';
+import { useIsLargeText } from '../../ui/useIsLargeText';
 
 const IMAGE_SIDE = 104;
 
@@ -15,8 +15,7 @@ const IMAGE_SIDE = 104;
 export function WorkBanner({ record }: { record: ArtRecord }): ReactElement {
   const { i18n } = useLingui();
   const isLargeText = useIsLargeText();
-  const { aspectRatio, artist, date } = record;
-  const byline = [artist, date].filter((text) => text !== null).map(isolateText);
+  const { aspectRatio } = record;
   return (
     <View style={[styles.banner, !isLargeText && styles.row]}>
       <RecordImage
@@ -26,21 +25,19 @@ export function WorkBanner({ record }: { record: ArtRecord }): ReactElement {
         style={[styles.image, { width: IMAGE_SIDE * Math.min(1, aspectRatio), aspectRatio }]}
       />
       <View style={styles.texts}>
-        <Text role="heading" variant="workHeading">
+        <Text role="heading" variant="workHeading" numberOfLines={4}>
           {getRecordTitle(record, i18n.locale)}
         </Text>
-        {byline.length > 0 && (
-          <Text variant="caption" color="textSecondary">
-            {byline.join(', ')}
-          </Text>
-        )}
+        <Text variant="caption" color="textSecondary">
+          {formatByline(record)}
+        </Text>
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: { gap: spacing.lg },
+  banner: { gap: spacing.lg, marginBottom: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center' },
   image: { borderRadius: radii.image, overflow: 'hidden' },
   texts: { flexShrink: 1, gap: spacing.xs },
