@@ -1,0 +1,143 @@
+"""Simulate what a gallery and a phone camera do to a painting: frame, light, glass and optics."""
+
+import cv2
+import numpy as np
+from numpy.random import Generator
+
+from paintings import Image
+
+GOLD = np.array([205, 160, 75])
+NOISE = np.random.default_rng(0).standard_normal((512, 512, 3), dtype=np.float32)
+
+
+def sample_log_uniform(rng: Generator, low: float, high: float) -> float:
+    return float(np.exp(rng.uniform(np.log(low), np.log(high))))
+
+
+def sample_neutral_color(rng: Generator) -> list[float]:
+    return [float(value) for value in rng.uniform(20, 245) * rng.uniform(0.8, 1.05, 3)]
+
+
+def add_frame(rng: Generator, painting: Image, border: int, is_oval: bool) -> Image:
+    """Pad `painting` by `border` pixels of moulding and wall; an oval frame hides the corners."""
+    height, width = painting.shape[:2]
+    wall = sample_neutral_color(rng)
+    framed = cv2.copyMakeBorder(
+        painting, border, border, border, border, cv2.BORDER_CONSTANT, value=wall
+    )
+    center = (border + width // 2, border + height // 2)
+    if is_oval:
+        axes = (width // 2 + border // 2, height // 2 + border // 2)
+        cv2.ellipse(framed, center, axes, 0, 0, 360, wall, border)
+    base_color = GOLD if rng.random() < 0.6 else np.array(sample_neutral_color(rng))
+    offset = 0
+    for thickness in rng.integers(2, 9, rng.integers(0, 7)).tolist():
+        color = (base_color * rng.uniform(0.25, 1.2)).tolist()
+        offset += thickness // 2
+        if is_oval:
+            axes = (width // 2 + offset, height // 2 + offset)
+            cv2.ellipse(framed, center, axes, 0, 0, 360, color, thickness)
+        else:
+            corner = (border + width + offset, border + height + offset)
+            cv2.rectangle(framed, (border - offset, border - offset), corner, color, thickness)
+        offset += thickness // 2
+    return framed
+
+
+def sample_smooth_field(rng: Generator, low: float, high: float, size: int) -> Image:
+    knots: Image = rng.uniform(low, high, (3, 3, 1)) * rng.uniform(0.97, 1.03, (3, 3, 3))
+    return cv2.resize(knots.astype(np.float32), (size, size))
+
+
+def sample_glare(rng: Generator, size: int) -> Image:
+    """Return the opacity of one lamp's highlight."""
+    axis = np.linspace(-1, 1, size, dtype=np.float32)
+    radius = sample_log_uniform(rng, 0.06, 0.9)
+    rows, columns = (
+        np.exp(-(((axis - rng.uniform(-1, 1)) / (radius * rng.uniform(0.6, 1.6))) ** 2))
+        for _ in range(2)
+    )
+    opacity = np.minimum(np.outer(rows, columns) * rng.uniform(0.2, 1.2), 1)
+    return cv2.cvtColor(opacity, cv2.COLOR_GRAY2RGB)
+
+
+def add_veiling_glare(rng: Generator, view: Image) -> Image:
+    """Wash out much of a uint8 `view`, as a spotlight on varnish does."""
+    opacity = np.maximum(sample_glare(rng, len(view)), sample_glare(rng, len(view)))
+    veil = np.minimum(opacity + rng.uniform(0, 0.35), 0.85)
+    return np.asarray(view + (rng.uniform(130, 240) - view) * veil, np.uint8)
+
+
+def stretch_contrast(rng: Generator, view: Image) -> Image:
+    """Clip the shadows and highlights of each channel, as a retouched reproduction does."""
+    low, high = np.percentile(view[::4, ::4], (rng.uniform(0, 15), rng.uniform(92, 100)), (0, 1))
+    gain = 255 / np.maximum(high - low, 64)
+    return cv2.transform(view, np.column_stack([np.diag(gain), -low * gain]))
+
+
+def sample_reflection(rng: Generator, size: int) -> Image:
+    """Return the light that protective glass adds: windows, doors and the visitor's silhouette."""
+    reflection = np.full((size, size, 3), rng.uniform(0, 0.5), np.float32)
+    for _ in range(rng.integers(1, 5)):
+        x, y = rng.integers(0, size, 2).tolist()
+        width, height = rng.integers(2, size // 3), rng.integers(size // 8, size // 2)
+        color = (rng.uniform(0, 1) * rng.uniform(0.7, 1, 3)).tolist()
+        if rng.random() < 0.6:
+            cv2.rectangle(reflection, (x, y), (x + int(width), y + int(height)), color, -1)
+        else:
+            cv2.ellipse(reflection, (x, y), (int(width), int(height)), 0, 0, 360, color, -1)
+    return cv2.GaussianBlur(reflection, (7, 7), rng.uniform(0.5, 2.5))
+
+
+def apply_color_response(rng: Generator, image: Image, strength: float) -> Image:
+    """Vary the tone curve, white balance and saturation of a uint8 `image`; return float32."""
+    levels = np.linspace(0, 1, 256)[:, None]
+    gamma = np.exp(strength * (rng.uniform(-0.6, 0.7) + rng.uniform(-0.15, 0.15, 3)))
+    curve = levels**gamma
+    curve += strength * rng.uniform(-0.5, 0.8) * (curve * curve * (3 - 2 * curve) - curve)
+    curve *= np.exp(strength * rng.uniform(-0.2, 0.15, 3))
+    toned = cv2.LUT(image, curve.astype(np.float32)[None])
+    saturation = 1 + strength * rng.uniform(-0.8, 0.6)
+    mixing = saturation * np.eye(3) + (1 - saturation) / 3 + strength * rng.normal(0, 0.04, (3, 3))
+    return cv2.transform(toned, mixing)
+
+
+def apply_lighting(rng: Generator, image: Image) -> Image:
+    size = len(image)
+    image = image * sample_smooth_field(rng, 0.6, 1.25, size)
+    if rng.random() < 0.55:
+        haze = rng.uniform(0, 0.75) * rng.random()
+        image = image * (1 - haze) + sample_smooth_field(rng, 0.55 * haze, 0.85 * haze, size)
+    if rng.random() < 0.3:
+        image = image + sample_reflection(rng, size) * rng.uniform(0.04, 0.35)
+    if rng.random() < 0.4:
+        image = image + (1 - image) * sample_glare(rng, size)
+    if rng.random() < 0.08:
+        center = (int(rng.integers(size)), int(rng.integers(size * 3 // 4, size * 5 // 4)))
+        axes = (int(rng.integers(size // 12, size // 5)), int(rng.integers(size // 6, size // 3)))
+        cv2.ellipse(image, center, axes, 0, 0, 360, rng.uniform(0, 0.5, 3).tolist(), -1)
+    exposure = sample_log_uniform(rng, 0.5, 1.6) * rng.uniform(0.8, 1.15, 3)
+    return cv2.transform(image, np.diag(exposure))
+
+
+def apply_optics(rng: Generator, image: Image, max_blur_sigma: float) -> Image:
+    """Blur unevenly by axis, as defocus and hand shake do, or sharpen; then add sensor noise."""
+    size = len(image)
+    sigma_x, sigma_y = 0.3 + max_blur_sigma * rng.random() * rng.random(2)
+    blurred = cv2.GaussianBlur(image, (9, 9), sigmaX=sigma_x, sigmaY=sigma_y)
+    image = cv2.addWeighted(image, 1.5, blurred, -0.5, 0) if rng.random() < 0.15 else blurred
+    row, column = rng.integers(0, len(NOISE) - size, 2)
+    noise = NOISE[row : row + size, column : column + size]
+    return cv2.addWeighted(image, 1, noise, sample_log_uniform(rng, 0.001, 0.015), 0)
+
+
+def render_photo(rng: Generator, view: Image, max_blur_sigma: float) -> Image:
+    """Turn a square uint8 `view` into a float32 gallery photo."""
+    lit = apply_lighting(rng, apply_color_response(rng, view, strength=1))
+    return np.clip(apply_optics(rng, lit, max_blur_sigma), 0, 1)
+
+
+def render_reference(rng: Generator, view: Image) -> Image:
+    """Turn a square uint8 `view` into a float32 catalogue reproduction."""
+    toned = apply_color_response(rng, view, strength=0.35)
+    return np.clip(apply_optics(rng, toned, max_blur_sigma=0.5), 0, 1)
