@@ -4,6 +4,7 @@ import type {
   ImageFormat,
   SkCanvas,
   SkParagraph,
+  SkSize,
   TileMode,
 } from '@shopify/react-native-skia';
 
@@ -41,8 +42,8 @@ export interface LabelAppearance {
   shadowOpacity: number;
 }
 
-const PHOTO_WIDTH = 1200;
-const PHOTO_HEIGHT = 1200;
+/** The label is laid out for this size, and scaled to the photo's width. */
+const DEFAULT_SIZE = { width: 1200, height: 1200 };
 const TEXT_WIDTH = 800;
 const PAPER_MARGIN = 64;
 const NOISE_TILE_SIZE = 200;
@@ -75,28 +76,28 @@ function layOutParagraphs(
   });
 }
 
-function drawNoise(skia: SkiaApi, canvas: SkCanvas, opacity: number): void {
+function drawNoise(skia: SkiaApi, canvas: SkCanvas, size: SkSize, opacity: number): void {
   let state = 1;
   const pixels = Uint8Array.from({ length: NOISE_TILE_SIZE ** 2 }, () => {
     state = (state * 48271) % 2147483647;
     return state % 256;
   });
-  const size = { width: NOISE_TILE_SIZE, height: NOISE_TILE_SIZE };
-  const imageInfo = { ...size, colorType: GRAY_8, alphaType: OPAQUE };
+  const tileSize = { width: NOISE_TILE_SIZE, height: NOISE_TILE_SIZE };
+  const imageInfo = { ...tileSize, colorType: GRAY_8, alphaType: OPAQUE };
   const tile = skia.Image.MakeImage(imageInfo, skia.Data.fromBytes(pixels), NOISE_TILE_SIZE);
   if (!tile) throw new Error(`Cannot allocate a ${NOISE_TILE_SIZE} px noise tile`);
   const paint = skia.Paint();
   paint.setAlphaf(opacity);
-  for (let y = 0; y < PHOTO_HEIGHT; y += NOISE_TILE_SIZE) {
-    for (let x = 0; x < PHOTO_WIDTH; x += NOISE_TILE_SIZE) canvas.drawImage(tile, x, y, paint);
+  for (let y = 0; y < size.height; y += NOISE_TILE_SIZE) {
+    for (let x = 0; x < size.width; x += NOISE_TILE_SIZE) canvas.drawImage(tile, x, y, paint);
   }
   tile.dispose();
 }
 
-function drawShadow(skia: SkiaApi, canvas: SkCanvas, opacity: number): void {
+function drawShadow(skia: SkiaApi, canvas: SkCanvas, size: SkSize, opacity: number): void {
   const paint = skia.Paint();
   const colors = [skia.Color('transparent'), skia.Color(`rgba(0, 0, 0, ${opacity.toFixed(2)})`)];
-  const end = { x: PHOTO_WIDTH, y: PHOTO_HEIGHT };
+  const end = { x: size.width, y: size.height };
   paint.setShader(skia.Shader.MakeLinearGradient({ x: 0, y: 0 }, end, colors, null, CLAMP));
   canvas.drawPaint(paint);
 }
@@ -107,6 +108,7 @@ export function renderLabelPhoto(
   faces: CardFontFiles['faces'],
   paragraphs: LabelParagraph[],
   appearance: LabelAppearance,
+  size: SkSize = DEFAULT_SIZE,
 ): Photo {
   const { blurSigma, perspectiveX, perspectiveY } = appearance;
   const laidOut = layOutParagraphs(skia, faces, paragraphs, appearance.inkColor);
@@ -116,17 +118,18 @@ export function renderLabelPhoto(
   }));
   const textHeight = blocks.reduce((sum, { height }) => sum + height, 0);
 
-  const surface = skia.Surface.Make(PHOTO_WIDTH, PHOTO_HEIGHT);
-  if (!surface) throw new Error(`Cannot allocate a ${PHOTO_WIDTH}x${PHOTO_HEIGHT} surface`);
+  const surface = skia.Surface.Make(size.width, size.height);
+  if (!surface) throw new Error(`Cannot allocate a ${size.width}x${size.height} surface`);
   const canvas = surface.getCanvas();
   canvas.clear(skia.Color(appearance.wallColor));
 
   const blurPaint = skia.Paint();
   blurPaint.setImageFilter(skia.ImageFilter.MakeBlur(blurSigma, blurSigma, DECAL, null));
   canvas.saveLayer(blurPaint);
-  canvas.translate(PHOTO_WIDTH / 2, PHOTO_HEIGHT / 2);
-  const bottomRow = [(2 * perspectiveX) / PHOTO_WIDTH, (2 * perspectiveY) / PHOTO_HEIGHT, 1];
+  canvas.translate(size.width / 2, size.height / 2);
+  const bottomRow = [(2 * perspectiveX) / size.width, (2 * perspectiveY) / size.height, 1];
   canvas.concat([1, 0, 0, 0, 1, 0, ...bottomRow]);
+  canvas.scale(size.width / DEFAULT_SIZE.width, size.width / DEFAULT_SIZE.width);
   canvas.rotate(appearance.rotationDegrees, 0, 0);
   canvas.translate(-TEXT_WIDTH / 2, -textHeight / 2);
 
@@ -143,12 +146,12 @@ export function renderLabelPhoto(
   }
   canvas.restore();
 
-  drawShadow(skia, canvas, appearance.shadowOpacity);
-  drawNoise(skia, canvas, appearance.noiseOpacity);
+  drawShadow(skia, canvas, size, appearance.shadowOpacity);
+  drawNoise(skia, canvas, size, appearance.noiseOpacity);
 
   const image = surface.makeImageSnapshot();
   const jpegBytes = image.encodeToBytes(JPEG, JPEG_QUALITY);
   image.dispose();
   surface.dispose();
-  return { jpegBytes, width: PHOTO_WIDTH, height: PHOTO_HEIGHT };
+  return { jpegBytes, ...size };
 }

@@ -18,6 +18,8 @@ const APPEARANCE: LabelAppearance = {
   noiseOpacity: 0.04,
   shadowOpacity: 0.2,
 };
+/** The shape of a phone's screen, so that the label fills the camera's frame guide. */
+const PHOTO_SIZE = { width: 900, height: 1900 };
 const OUT_OF_FOCUS_SIGMA = 12;
 /** Later than any work in the sample. */
 const WRONG_DATE = '1961';
@@ -65,8 +67,6 @@ export async function renderLabelScene(
   ];
   const blurSigma = name === 'outOfFocus' ? OUT_OF_FOCUS_SIGMA : APPEARANCE.blurSigma;
   const { faces } = await services.cardSharing.readFontFiles();
-  return renderLabelPhoto(services.recognition.skia, faces, paragraphs, {
-    ...APPEARANCE,
-    blurSigma,
-  });
+  const appearance = { ...APPEARANCE, blurSigma };
+  return renderLabelPhoto(services.recognition.skia, faces, paragraphs, appearance, PHOTO_SIZE);
 }

@@ -1,4 +1,11 @@
-import { createWorker, OEM, PSM, type ImageLike, type WorkerOptions } from 'tesseract.js';
+import {
+  createWorker,
+  OEM,
+  PSM,
+  type ImageLike,
+  type Worker,
+  type WorkerOptions,
+} from 'tesseract.js';
 
 import type { TextPass } from '../../src/domain/label/types';
 
@@ -13,29 +20,42 @@ const PASSES = [
 ];
 
 /** `fileLocations` must name local files; tesseract.js otherwise downloads them from a CDN. */
-export async function runTesseractPasses(
-  image: ImageLike,
+export async function createTesseractWorker(
   fileLocations: Partial<WorkerOptions>,
-): Promise<TextPass[]> {
+): Promise<Worker> {
   const worker = await createWorker('eng', OEM.LSTM_ONLY, {
     ...fileLocations,
     cacheMethod: 'none',
     // Without a handler, a failed job also throws outside its promise.
     errorHandler: () => undefined,
   });
+  // Tesseract otherwise prints layout diagnostics to the console.
+  await worker.setParameters({ debug_file: '/dev/null' });
+  return worker;
+}
+
+/** Changes the worker's parameters, so a worker takes one image at a time. */
+export async function runTesseractPasses(worker: Worker, image: ImageLike): Promise<TextPass[]> {
+  const passes: TextPass[] = [];
+  for (const parameters of PASSES) {
+    await worker.setParameters(parameters);
+    const { data } = await worker.recognize(image, {}, { text: false, blocks: true });
+    const lines = (data.blocks ?? [])
+      .flatMap((block) => block.paragraphs)
+      .flatMap((paragraph) => paragraph.lines);
+    passes.push(lines.map(({ text, confidence }) => ({ text, confidence: confidence / 100 })));
+  }
+  return passes;
+}
+
+/** Starts and ends its own worker, so that the caller needs no cleanup. */
+export async function recognizeWithTesseract(
+  image: ImageLike,
+  fileLocations: Partial<WorkerOptions>,
+): Promise<TextPass[]> {
+  const worker = await createTesseractWorker(fileLocations);
   try {
-    // Tesseract otherwise prints layout diagnostics to the console.
-    await worker.setParameters({ debug_file: '/dev/null' });
-    const passes: TextPass[] = [];
-    for (const parameters of PASSES) {
-      await worker.setParameters(parameters);
-      const { data } = await worker.recognize(image, {}, { text: false, blocks: true });
-      const lines = (data.blocks ?? [])
-        .flatMap((block) => block.paragraphs)
-        .flatMap((paragraph) => paragraph.lines);
-      passes.push(lines.map(({ text, confidence }) => ({ text, confidence: confidence / 100 })));
-    }
-    return passes;
+    return await runTesseractPasses(worker, image);
   } finally {
     await worker.terminate();
   }

@@ -82,6 +82,7 @@ function LabelCheck({ scanId, snapshot }: LabelCheckProps): ReactElement {
       >
         {!isSaved && <SaveErrorNotice />}
         <LabelResult
+          recordId={snapshot.id}
           comparison={comparison}
           recordValues={{ title, artist, date, accession: accessionNumber }}
         />

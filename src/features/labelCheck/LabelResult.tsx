@@ -4,6 +4,7 @@ import { useLingui } from '@lingui/react/macro';
 import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { RecordImage } from '../../components/RecordImage';
 import { getLabelVerdict, type LabelVerdict } from '../../domain/label/labelVerdict';
 import { LABEL_FIELDS, type LabelComparison, type LabelField } from '../../domain/label/types';
 import { Card } from '../../ui/Card';
@@ -13,6 +14,7 @@ import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { radii, spacing } from '../../ui/tokens';
 import { useAnnouncement } from '../../ui/useAnnouncement';
+import { useIsLargeText } from '../../ui/useIsLargeText';
 import { FieldRow } from './FieldRow';
 
 const VERDICT_TEXTS: Record<LabelVerdict, { title: MessageDescriptor; hint?: MessageDescriptor }> =
@@ -29,22 +31,42 @@ const VERDICT_TEXTS: Record<LabelVerdict, { title: MessageDescriptor; hint?: Mes
   };
 
 interface LabelResultProps {
+  recordId: string;
   comparison: LabelComparison;
   recordValues: Record<LabelField, string | null>;
 }
 
-export function LabelResult({ comparison, recordValues }: LabelResultProps): ReactElement {
+export function LabelResult({
+  recordId,
+  comparison,
+  recordValues,
+}: LabelResultProps): ReactElement {
   const { t } = useLingui();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { title, hint } = VERDICT_TEXTS[getLabelVerdict(comparison)];
   useAnnouncement(t(title));
   return (
     <>
-      <View style={styles.verdict}>
-        <Text role="heading" variant="title">
-          {t(title)}
-        </Text>
-        {hint && <Text color="textSecondary">{t(hint)}</Text>}
+      <View style={styles.summary}>
+        {!isLargeText && (
+          <RecordImage
+            recordId={recordId}
+            size="thumbnail"
+            contentFit="contain"
+            style={styles.thumbnail}
+          />
+        )}
+        <View style={styles.verdict}>
+          <Text role="heading" variant="heading">
+            {t(title)}
+          </Text>
+          {hint && (
+            <Text variant="caption" color="textSecondary">
+              {t(hint)}
+            </Text>
+          )}
+        </View>
       </View>
       <Card isList>
         {LABEL_FIELDS.map((field, index) => (
@@ -70,7 +92,9 @@ export function LabelResult({ comparison, recordValues }: LabelResultProps): Rea
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  verdict: { gap: spacing.xs },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  thumbnail: { width: 80, height: 80 },
+  verdict: { flex: 1, gap: spacing.xs },
   transcript: {
     padding: spacing.lg,
     borderRadius: radii.card,
