@@ -4,9 +4,15 @@ import { BILLING_TABLES } from './billing';
 import { findsTable, getFind, listScansOfFind, scansTable } from './finds';
 import { forEachBatch } from './forEachBatch';
 import { labelChecksTable } from './labelChecks';
+import { packStateSetting } from './packState';
 import { deleteOrphanedPhotos, markPhotoOrphaned, orphanedPhotosTable } from './photos';
 import { profileSetting } from './profile';
 import { defineTable } from './table';
+
+const RETAINED_TABLES = [profileSetting.table, packStateSetting.table, ...BILLING_TABLES];
+
+/** Each item is several row changes, and a find also brings its scans. */
+const BATCH_OPTIONS = { batchSize: 40 };
 
 function isSourceOfFind(store: AppStore, scan: Scan): boolean {
   return scan.findId !== null && getFind(store, scan.findId)?.scanId === scan.id;
@@ -30,26 +36,32 @@ async function deleteScans(
 
 /** Deletes every scan that did not create a find, with its photo and label check. */
 export function clearHistory(store: AppStore): Promise<void> {
-  return forEachBatch(store.listRowIds(scansTable), (scanIds) =>
-    deleteScans(store, () =>
-      store.listRows(scansTable, scanIds).filter((scan) => !isSourceOfFind(store, scan)),
-    ),
+  return forEachBatch(
+    store.listRowIds(scansTable),
+    (scanIds) =>
+      deleteScans(store, () =>
+        store.listRows(scansTable, scanIds).filter((scan) => !isSourceOfFind(store, scan)),
+      ),
+    BATCH_OPTIONS,
   );
 }
 
-/** Deletes all user data except the profile, the entitlement and the free uses. */
+/** Deletes all user data except the preferences, the entitlement and the free uses. */
 export async function deleteEverything(store: AppStore): Promise<void> {
-  await forEachBatch(store.listRowIds(findsTable), (findIds) =>
-    deleteScans(store, (batch) => {
-      findIds.forEach((findId) => batch.deleteRow(findsTable, findId));
-      return findIds.flatMap((findId) => listScansOfFind(store, findId));
-    }),
+  await forEachBatch(
+    store.listRowIds(findsTable),
+    (findIds) =>
+      deleteScans(store, (batch) => {
+        findIds.forEach((findId) => batch.deleteRow(findsTable, findId));
+        return findIds.flatMap((findId) => listScansOfFind(store, findId));
+      }),
+    BATCH_OPTIONS,
   );
   await clearHistory(store);
 
-  // Scans and finds are done above; one saved since then must keep its photo and its link.
-  const skippedTables = [profileSetting.table, ...BILLING_TABLES, orphanedPhotosTable];
-  const skippedTableIds = [...skippedTables, scansTable, findsTable].map((table) => table.id);
+  // Scans, finds and photos are deleted above, where their references stay consistent.
+  const skippedTables = [...RETAINED_TABLES, scansTable, findsTable, orphanedPhotosTable];
+  const skippedTableIds = skippedTables.map((table) => table.id);
   const tableIds = store.tinybase.getTableIds().filter((id) => !skippedTableIds.includes(id));
   for (const table of tableIds.map(defineTable)) {
     await forEachBatch(store.listRowIds(table), (rowIds) =>

@@ -6,7 +6,7 @@ import { deleteOrphanedPhotos, listOrphanedPhotos } from './photos';
 import { StoreError } from './storeErrors';
 
 const PAGE_ROW_COUNT = 500;
-const LOAD_BATCH_SIZE = 500;
+const LOAD_BATCH_SIZE = 250;
 const VERSION_ROW_KEY = { tableId: 'schema', rowId: 'version' };
 
 /** Loads and migrates the stored data. Rejects with `StoreError`. */

@@ -42,6 +42,9 @@ export function createCells({ tableId, rowId, json }: StoredRow): Row {
     throw new TypeError(`Row ${tableId}/${rowId} is not a JSON object`);
   }
   const cells: Row = { [JSON_CELL_ID]: json };
-  for (const field of KEY_FIELDS[tableId] ?? []) cells[field] = (fields as Row)[field] ?? null;
+  for (const field of KEY_FIELDS[tableId] ?? []) {
+    const value = (fields as Row)[field] ?? null;
+    if (value !== null) cells[field] = value;
+  }
   return cells;
 }

@@ -14,6 +14,7 @@ import { EmptyState } from '../../ui/EmptyState';
 import { Header } from '../../ui/Header';
 import { ListRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
+import { useIsLargeText } from '../../ui/useIsLargeText';
 import { BackupProgress } from './BackupProgress';
 import { BackupStatus } from './BackupStatus';
 import { useBackupTask } from './useBackupTask';
@@ -22,28 +23,31 @@ import { useCountsFormatter } from './useCountsFormatter';
 export function BackupScreen(): ReactElement {
   const { t } = useLingui();
   const totals = useCollectionTotals();
+  const isLargeText = useIsLargeText();
   const formatCounts = useCountsFormatter();
   const { mutation, percent, cancelTask } = useBackupTask();
+  const isEmpty = totals.scanCount === 0;
   const runningAction = mutation.isPending ? mutation.variables : null;
   // Back cancels a running task and stays, so that a second task cannot start beside it.
   usePreventRemove(mutation.isPending, cancelTask);
 
-  const footer =
+  const actions =
     runningAction && percent !== null ? (
       <BackupProgress action={runningAction} percent={percent} onCancel={cancelTask} />
     ) : (
       <>
         <BackupStatus mutation={mutation} />
         <Button
+          variant={isEmpty ? 'secondary' : 'primary'}
           glyph={Download}
           label={t`Save a backup`}
           isBusy={runningAction === 'save'}
-          isDisabled={mutation.isPending || totals.scanCount === 0}
+          isDisabled={mutation.isPending || isEmpty}
           onPress={() => mutation.mutate('save')}
           testID="backup-save"
         />
         <Button
-          variant="secondary"
+          variant={isEmpty ? 'primary' : 'secondary'}
           label={t`Restore a backup`}
           isBusy={runningAction === 'restore'}
           isDisabled={mutation.isPending}
@@ -54,7 +58,7 @@ export function BackupScreen(): ReactElement {
     );
 
   return (
-    <Screen header={<Header title={t`Backup`} />} footer={footer}>
+    <Screen header={<Header title={t`Backup`} />} footer={!isLargeText && actions}>
       <EmptyState
         glyph={Archive}
         title={formatCounts(totals)}
@@ -72,6 +76,7 @@ export function BackupScreen(): ReactElement {
           />
         </Card>
       </EmptyState>
+      {isLargeText && actions}
     </Screen>
   );
 }
