@@ -31,6 +31,8 @@ export function createTestServices() {
 export async function renderApp(scenario?: Scenario, services = createTestServices()) {
   const initialState = scenario && (await runScenario(scenario, services));
   services.window.isSplashScreenVisible = true;
+  // The app runs on real timers and promises, so its updates happen outside `act` by design.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   render(<App services={services} initialState={initialState} />);
   await waitFor(() => expect(services.window.isSplashScreenVisible).toBe(false));
   return {

@@ -119,21 +119,19 @@ export function ComparisonSlider({
             <Canvas style={size}>
               <Group clip={clip}>
                 <Fill color={colors.surfaceSunken} />
-                {alignment && (
-                  <Group
-                    matrix={Skia.Matrix([...multiplyHomographies(alignment, photoToUnitSquare)])}
-                  >
-                    <Image
-                      image={image}
-                      x={0}
-                      y={0}
-                      width={scan.photoWidth}
-                      height={scan.photoHeight}
-                      fit="fill"
-                      sampling={SMOOTH_SAMPLING}
-                    />
-                  </Group>
-                )}
+                <Group
+                  matrix={Skia.Matrix([...multiplyHomographies(alignment, photoToUnitSquare)])}
+                >
+                  <Image
+                    image={image}
+                    x={0}
+                    y={0}
+                    width={scan.photoWidth}
+                    height={scan.photoHeight}
+                    fit="fill"
+                    sampling={SMOOTH_SAMPLING}
+                  />
+                </Group>
               </Group>
             </Canvas>
             <Animated.View style={[styles.divider, dividerStyle]}>

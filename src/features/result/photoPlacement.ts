@@ -1,7 +1,12 @@
 import type { Size } from '../../domain/photoSize';
 import type { Point, Quad } from '../../domain/types';
+import {
+  createScaling,
+  invertHomography,
+  multiplyHomographies,
+  type Homography,
+} from '../../recognition/homography';
 import { fitHomography } from '../../recognition/homographyFit';
-import type { Homography } from '../../recognition/homography';
 
 /** The canvas with its frame and some wall, as a multiple of the canvas's size. */
 const CONTEXT_RATIO = 1.35;
@@ -47,13 +52,16 @@ export function getPhotoPlacement(photo: Size, canvasQuad: Quad | null, pane: Si
   };
 }
 
-/** Maps the photo's unit square so that the matched canvas covers `pane`. Null if degenerate. */
-export function getAlignment(canvasQuad: Quad | null, pane: Size): Homography | null {
-  const quad = canvasQuad ?? UNIT_QUAD;
-  return fitHomography(
-    UNIT_QUAD.map(({ x, y }, index) => ({
-      source: quad[index] ?? { x, y },
-      target: { x: x * pane.width, y: y * pane.height },
-    })),
+/** Maps the photo's unit square so that the matched canvas covers `pane`. */
+export function getAlignment(canvasQuad: Quad | null, pane: Size): Homography {
+  const correspondences = UNIT_QUAD.map((source, index) => ({
+    source,
+    target: canvasQuad?.[index] ?? source,
+  }));
+  // With a stiffness of 0, the fit passes exactly through the four corners.
+  const canvasToPhoto = fitHomography(correspondences, 0);
+  return multiplyHomographies(
+    createScaling(pane.width, pane.height),
+    invertHomography(canvasToPhoto),
   );
 }
