@@ -5,8 +5,6 @@ import type { LocationFix, Outcome, Photo, Quad, Signals } from '../domain/types
 import type { AppStore } from './appStore';
 import {
   findsTable,
-  getFind,
-  getFindAtMuseum,
   getScan,
   linkScanToFind,
   listScansOfFind,
@@ -116,26 +114,6 @@ export function moveScan(
     if (scan.findId === null) return batch.setRow(scansTable, scanId, movedScan);
     releaseFind(store, batch, scan);
     linkScanToFind(store, batch, movedScan);
-  });
-}
-
-/** Moves a find and its scans, merging it into a find of the same record at `museum`. */
-export function moveFind(
-  store: AppStore,
-  findId: string,
-  museum: MuseumSnapshot | null,
-): Promise<void> {
-  return store.commit((batch) => {
-    const find = getFind(store, findId);
-    const museumId = museum?.id ?? null;
-    if (!find || find.museumId === museumId) return;
-    const existingFind = getFindAtMuseum(store, find.recordId, museumId);
-    if (existingFind) batch.deleteRow(findsTable, findId);
-    else batch.setRow(findsTable, findId, { ...find, museumId, museumName: museum?.name ?? null });
-    const scanFields = { museum: createMuseumSnapshot(museum), findId: existingFind?.id ?? findId };
-    for (const scan of listScansOfFind(store, findId)) {
-      batch.setRow(scansTable, scan.id, { ...scan, ...scanFields });
-    }
   });
 }
 
