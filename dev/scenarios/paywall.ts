@@ -15,7 +15,7 @@ function createPaywallScenario(settings: StoreSettings = {}): Scenario {
   };
 }
 
-export const scenarios: Record<string, Scenario> = {
+export const scenarios = {
   'paywall-loading': createPaywallScenario({ connection: 'unresponsive' }),
   'paywall-plans': createPaywallScenario(),
   'paywall-purchasing': createPaywallScenario({ purchaseOutcome: 'unresponsive' }),
@@ -28,4 +28,4 @@ export const scenarios: Record<string, Scenario> = {
     services.purchases.grantSubscription('yearly');
     return { routes: [{ name: 'Settings' }] };
   },
-};
+} satisfies Record<string, Scenario>;

@@ -141,12 +141,7 @@ async function purchasePlan(plan: Plan): Promise<PurchaseResult> {
 
 async function restoreSubscription(): Promise<RestoreResult> {
   await initConnection();
-  try {
-    await restorePurchases();
-  } catch (error) {
-    if (hasErrorCode(error, ErrorCode.UserCancelled)) return { status: 'cancelled' };
-    throw error;
-  }
+  await restorePurchases();
   const subscription = await getSubscription();
   return subscription ? { status: 'restored', subscription } : { status: 'empty' };
 }

@@ -15,9 +15,7 @@ export type PurchaseResult =
   | { status: 'cancelled' };
 
 export type RestoreResult =
-  | { status: 'restored'; subscription: StoreSubscription }
-  | { status: 'empty' }
-  | { status: 'cancelled' };
+  { status: 'restored'; subscription: StoreSubscription } | { status: 'empty' };
 
 /** Every asynchronous method rejects when the store is unreachable or reports an error. */
 export interface PurchaseService {

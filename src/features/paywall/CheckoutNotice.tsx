@@ -16,6 +16,10 @@ export function StoreUnreachableNotice(): ReactElement {
   );
 }
 
+export function hasCheckoutNotice(status: CheckoutStatus): boolean {
+  return ['pending', 'empty', 'purchaseFailed', 'restoreFailed', 'saveFailed'].includes(status);
+}
+
 /** Explains a purchase or restore that ended without a subscription. */
 export function CheckoutNotice({ status }: { status: CheckoutStatus }): ReactElement | null {
   const { t } = useLingui();

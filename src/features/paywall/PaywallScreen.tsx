@@ -15,7 +15,7 @@ import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
 import { useIsLargeText } from '../../ui/useIsLargeText';
 import { Benefits } from './Benefits';
-import { CheckoutNotice, StoreUnreachableNotice } from './CheckoutNotice';
+import { CheckoutNotice, hasCheckoutNotice, StoreUnreachableNotice } from './CheckoutNotice';
 import { GalleryWall } from './GalleryWall';
 import { PaywallLinks } from './PaywallLinks';
 import { PlanPicker, useOfferFormatter } from './PlanPicker';
@@ -40,11 +40,11 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
     queryFn: () => purchases.listOffers(),
     gcTime: 0,
   });
-  const hasGatedAction = route.params.action !== undefined;
+  const shouldResumeAction = premium && status === 'purchased' && route.params.action !== undefined;
 
   useEffect(() => {
-    if (status === 'purchased' && hasGatedAction && navigation.isFocused()) navigation.goBack();
-  }, [hasGatedAction, navigation, status]);
+    if (shouldResumeAction && navigation.isFocused()) navigation.goBack();
+  }, [navigation, shouldResumeAction]);
 
   if (premium) {
     return <PremiumConfirmation isRestored={status === 'restored' || status === 'restoring'} />;
@@ -55,8 +55,6 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
   const priceText = offer && formatOffer(offer);
   const isBusy = status === 'purchasing' || status === 'restoring';
   const isUnreachable = offersQuery.isError && !offersQuery.isFetching;
-  const hasNotice =
-    isUnreachable || ['pending', 'empty'].includes(status) || status.endsWith('Failed');
 
   const actions = (
     <View style={styles.actions}>
@@ -88,6 +86,8 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
     </View>
   );
   const areActionsPinned = !isLargeText && !isShortWindow;
+  // A pinned notice takes the space of the benefits, so that the plans stay in view.
+  const isNoticePinned = areActionsPinned && hasCheckoutNotice(status);
 
   return (
     <Screen
@@ -95,16 +95,16 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
       footer={areActionsPinned && actions}
     >
       <View style={styles.pitch}>
-        {areActionsPinned && !hasNotice && <GalleryWall />}
+        {areActionsPinned && <GalleryWall />}
         <View style={styles.titles}>
           <Text role="heading" variant="title" isCentered>
-            {t`Know every work you see`}
+            {t`Keep exploring`}
           </Text>
           <Text variant="caption" color="textSecondary" isCentered>
             {t`The map and your collection stay free.`}
           </Text>
         </View>
-        <Benefits />
+        {!isNoticePinned && <Benefits />}
       </View>
       {offer && (
         <PlanPicker

@@ -24,7 +24,7 @@ export function PremiumConfirmation({ isRestored }: { isRestored: boolean }): Re
     >
       <View style={styles.content}>
         <GalleryWall />
-        <Text role="heading" variant="title" isCentered>
+        <Text role="heading" variant="display" isCentered>
           {title}
         </Text>
         <Benefits />
