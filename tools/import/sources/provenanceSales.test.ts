@@ -1,6 +1,7 @@
 import { parseProvenanceSales } from './provenanceSales';
 
 it.each([
+  ['London, May 1, 1900, lot 3, to Agnew as agent for Frick, for £10', 10, 'GBP', '1900-05-01'],
   ['Drouot, Paris, Feb. 1–2, 1897, lot 79, to Lenoir, for 9,000 francs', 9000, 'FRF', '1897-02-01'],
   ['Drouot, Paris, April 17, 1826, no. 16, for Fr 400 [a note; 1900]', 400, 'FRF', '1826-04-17'],
   ['London, 10 May 1833, no. 70, for 1,155 gns. to Smith', 1212.75, 'GBP', '1833-05-10'],

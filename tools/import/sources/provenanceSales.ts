@@ -6,7 +6,7 @@ const MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
 const MONTH = `(?<month>${MONTHS.join('|')})[a-z]*\\.?`;
 const DAY_RANGE = String.raw`(?<day>\d{1,2})(?:[-–]\d{1,2})?`;
 /** A lot number marks an auction. The buyer's name follows it, then the price. */
-const LOT_AND_PRICE = String.raw`,? (?<year>\d{4}), (?:lot no\.|lot|no\.) ?\d+[a-z]?\b(?<buyer>\D{0,120}?)\bfor (?<price>.+)`;
+const LOT_AND_PRICE = String.raw`,? (?<year>\d{4}), (?:lot no\.|lot|no\.) ?\d+[a-z]?\b(?<buyer>\D{0,120}?)\bfor (?<price>(?:£ ?|\$|Fr\.? )?\d.*)`;
 const SALE_PATTERNS = [
   new RegExp(`${MONTH} ${DAY_RANGE}${LOT_AND_PRICE}`),
   new RegExp(`\\b${DAY_RANGE} ${MONTH}${LOT_AND_PRICE}`),
