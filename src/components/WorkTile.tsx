@@ -104,7 +104,7 @@ const useStyles = createThemedStyles(({ colors, isDark }) => ({
   },
   image: { flex: 1 },
   // iOS ignores the grayscale filter, which leaves the opacity.
-  faded: { opacity: 0.55, filter: 'grayscale(1)' },
+  faded: { opacity: isDark ? 0.7 : 0.6, filter: 'grayscale(1)' },
   badge: {
     position: 'absolute',
     bottom: spacing.xs,

@@ -33,10 +33,13 @@ export const CatalogueRow = memo(function CatalogueRow({
   const isLargeText = useIsLargeText();
   const museumName = useMuseumName(record.museumId, record.museumName);
   const title = getRecordTitle(record, i18n.locale);
+  const byline = joinDetails([record.artist, record.date]);
+  const holding = joinDetails([record.accessionNumber, museumName]);
+  const lineLimit = isLargeText ? undefined : 1;
   const foundText = isFound && t`In your collection`;
   return (
     <Touchable
-      label={[title, record.artist, museumName, foundText].filter(Boolean).join(', ')}
+      label={[title, byline, holding, foundText].filter(Boolean).join(', ')}
       testID={`catalogue-${record.id}`}
       onPress={() => navigation.navigate('Work', { recordId: record.id })}
       style={[styles.item, !isLargeText && styles.row]}
@@ -53,9 +56,11 @@ export const CatalogueRow = memo(function CatalogueRow({
         <Text variant="workHeading" numberOfLines={isLargeText ? undefined : 2}>
           {isolateText(title)}
         </Text>
-        <Text variant="caption">{joinDetails([record.artist, record.date])}</Text>
-        <Text variant="caption" color="textSecondary">
-          {joinDetails([museumName, record.accessionNumber])}
+        <Text variant="caption" numberOfLines={lineLimit}>
+          {byline}
+        </Text>
+        <Text variant="caption" color="textSecondary" numberOfLines={lineLimit}>
+          {holding}
         </Text>
         {isFound && (
           <View style={[styles.row, styles.status]}>

@@ -5,7 +5,7 @@ import { RecordImage } from '../../components/RecordImage';
 import { useRecord } from '../../hooks/useCatalogue';
 import { spacing } from '../../ui/tokens';
 
-const STRIP_HEIGHT = 72;
+const STRIP_HEIGHT = 64;
 const MAX_WORK_COUNT = 6;
 /** Keeps a handscroll narrower than the strip. */
 const MAX_ASPECT_RATIO = 2.5;

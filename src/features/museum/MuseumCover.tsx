@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { RecordImage } from '../../components/RecordImage';
+import type { RecordImageSize } from '../../hooks/useRecordImage';
 import { createThemedStyles } from '../../ui/createThemedStyles';
 import { BackButton, Header } from '../../ui/Header';
 import { Text } from '../../ui/Text';
@@ -18,8 +19,13 @@ const TOP_BAR_HEIGHT = MIN_TOUCH_SIZE + 2 * spacing.xs;
 /** The scroll offset at which the cover has passed under the top bar. */
 export const COVER_SCROLL_DISTANCE = COVER_HEIGHT - TOP_BAR_HEIGHT;
 
+interface MuseumCoverProps {
+  recordId: string | undefined;
+  size: RecordImageSize;
+}
+
 /** A detail of one of the museum's works, or only the room for the top bar when it has none. */
-export function MuseumCover({ recordId }: { recordId: string | undefined }): ReactElement {
+export function MuseumCover({ recordId, size }: MuseumCoverProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   if (recordId === undefined) return <View style={{ height: insets.top + MIN_TOUCH_SIZE }} />;
@@ -28,9 +34,9 @@ export function MuseumCover({ recordId }: { recordId: string | undefined }): Rea
     <View aria-hidden style={[styles.cover, { height: insets.top + COVER_HEIGHT }]}>
       <RecordImage
         recordId={recordId}
-        size="large"
+        size={size}
         contentFit="cover"
-        style={StyleSheet.absoluteFill}
+        style={[StyleSheet.absoluteFill, styles.coverImage]}
       />
       <View style={{ height: insets.top + TOP_BAR_HEIGHT }}>
         <Svg width="100%" height="100%">
@@ -80,7 +86,13 @@ export function MuseumTopBar({ title, isOverCover }: MuseumTopBarProps): ReactEl
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  cover: { marginHorizontal: -spacing.margin, backgroundColor: colors.surfaceSunken },
+  cover: {
+    marginHorizontal: -spacing.margin,
+    backgroundColor: colors.surfaceSunken,
+    overflow: 'hidden',
+  },
+  // Crops the dark border that many museum photographs have.
+  coverImage: { transform: [{ scale: 1.1 }] },
   floatingButton: { position: 'absolute', start: spacing.sm, zIndex: 1 },
   bar: {
     position: 'absolute',

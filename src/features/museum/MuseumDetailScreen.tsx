@@ -64,6 +64,8 @@ function MuseumContent({ museumId, museum, checklist }: MuseumContentProps): Rea
 
   const name = museum ? getMuseumName(museum, i18n.locale) : (finds[0]?.museumName ?? '');
   const coverRecordId = selectCoverRecordId(checklist, finds);
+  // The pack has only a thumbnail of a work that is on no checklist.
+  const coverSize = checklist.length > 0 ? 'large' : 'full';
   const visibleFinds = isAlbumExpanded
     ? finds
     : finds.slice(0, COLLAPSED_ALBUM_ROW_COUNT * columnCount);
@@ -91,7 +93,7 @@ function MuseumContent({ museumId, museum, checklist }: MuseumContentProps): Rea
         ListHeaderComponent={
           <View>
             <View style={styles.summary}>
-              <MuseumCover recordId={coverRecordId} />
+              <MuseumCover recordId={coverRecordId} size={coverSize} />
               {museum ? <MuseumHeader museum={museum} /> : <RemovedMuseumHeader name={name} />}
               <ProgressCard museumId={museumId} />
             </View>

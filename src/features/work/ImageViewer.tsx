@@ -53,12 +53,9 @@ export function ImageViewer({
       <GestureHandlerRootView style={styles.viewer} onAccessibilityEscape={onClose}>
         <StatusBar barStyle="light-content" />
         <ResumableZoom ref={zoomRef} maxScale={MAX_SCALE} decay={!isReducedMotion} extendGestures>
-          <RecordImage
-            recordId={recordId}
-            size="full"
-            accessibilityLabel={title}
-            style={fitContainer(aspectRatio, frame)}
-          />
+          <View accessible role="img" aria-label={title}>
+            <RecordImage recordId={recordId} size="full" style={fitContainer(aspectRatio, frame)} />
+          </View>
         </ResumableZoom>
         <View style={[styles.close, { top: insets.top + spacing.xs }]}>
           <IconButton isOverlay label={t`Close`} glyph={X} onPress={onClose} />

@@ -10,6 +10,7 @@ import type { ReactElement } from 'react';
 
 import type { ArtRecord, RecordSource } from '../../domain/catalogue';
 import type { RecordSnapshot } from '../../domain/collection';
+import { getWebsiteUrl } from '../../domain/website';
 import { useMuseumName } from '../../hooks/useDisplayNames';
 import { isolateText } from '../../i18n/isolateText';
 import { useServices } from '../../services/services';
@@ -45,7 +46,8 @@ export function RecordDetails({ record }: { record: DisplayedRecord }): ReactEle
   const navigation = useNavigation();
   const { links } = useServices();
   const openLink = useMutation({ mutationFn: (url: string) => links.openUrl(url) });
-  const { museumId, accessionNumber, source, recordUrl } = record;
+  const { museumId, accessionNumber, source } = record;
+  const recordUrl = getWebsiteUrl(record.recordUrl ?? null);
   const museumName = useMuseumName(museumId, record.museumName ?? null);
   return (
     <Section title={t`Museum record`}>

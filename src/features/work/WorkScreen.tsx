@@ -22,10 +22,13 @@ import { Header } from '../../ui/Header';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
-import { spacing } from '../../ui/tokens';
+import { spacing, typography } from '../../ui/tokens';
 import { FindList } from './FindList';
 import { RecordDetails, type DisplayedRecord } from './RecordDetails';
 import { WorkImage } from './WorkImage';
+
+/** In characters. A longer title is set smaller. */
+const LONG_TITLE_LENGTH = 70;
 
 interface WorkActionsProps {
   recordId: string;
@@ -63,7 +66,11 @@ function WorkCaption({ title, record }: { title: string; record: DisplayedRecord
   const byline = joinDetails([record.artist, record.date]);
   return (
     <View style={styles.caption}>
-      <Text role="heading" variant="workTitle">
+      <Text
+        role="heading"
+        variant="workTitle"
+        style={title.length > LONG_TITLE_LENGTH && styles.longTitle}
+      >
         {isolateText(title)}
       </Text>
       {byline !== '' && <Text>{byline}</Text>}
@@ -117,4 +124,7 @@ export function WorkScreen({ route }: ScreenProps<'Work'>): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ caption: { gap: spacing.xs } });
+const styles = StyleSheet.create({
+  caption: { gap: spacing.xs },
+  longTitle: { fontSize: typography.heading.fontSize, lineHeight: typography.heading.lineHeight },
+});
