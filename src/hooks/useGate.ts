@@ -9,7 +9,7 @@ import { useAppStore } from '../store/StoreProvider';
 /** iOS cannot present a share sheet or a picker while a modal's dismissal is animating. */
 const PAYWALL_DISMISSAL_MS = 500;
 
-export interface Gate {
+interface Gate {
   status: GateStatus;
   /**
    * Runs `task` if the action is allowed. Otherwise opens the Paywall, and runs `task` if the user

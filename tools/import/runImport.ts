@@ -14,7 +14,7 @@ import { mergePaintings } from './records/mergePaintings';
 import { assertNoShrinkage } from './shrinkCheck';
 import type { Catalogue, Endpoints, ImportContext, Reporter } from './types';
 
-export interface ImportEnvironment {
+interface ImportEnvironment {
   endpoints: Endpoints;
   reporter: Reporter;
   clock: Clock;

@@ -1,9 +1,7 @@
+import type { LocalizedText, RecordSource } from '../../src/domain/catalogue';
 import type { HttpClient } from './http/httpClient';
 
-export type RecordSource = 'met' | 'aic' | 'wikidata';
-
-/** Text by the app's language tag. */
-export type LocalizedText = Record<string, string>;
+export type { LocalizedText, RecordSource };
 
 export interface Sale {
   amount: number;

@@ -12,7 +12,7 @@ export interface Clock {
   sleep(durationMs: number): Promise<void>;
 }
 
-export interface HttpRequest {
+interface HttpRequest {
   policy: RequestPolicy;
   url: string;
   query?: Record<string, string>;

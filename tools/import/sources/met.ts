@@ -33,7 +33,7 @@ function toPainting(object: typeof objectSchema.infer, museumId: string): Painti
   const title = cleanText(object.title);
   const imageUrl = cleanText(object.primaryImageSmall);
   // The search ignores its isPublicDomain filter, and hasImages also matches restricted images.
-  if (!object.isPublicDomain || !title || !imageUrl) return null;
+  if (!object.isPublicDomain || !title || !imageUrl || !URL.canParse(imageUrl)) return null;
   const artistName = cleanText(object.artistDisplayName);
   return {
     id: `met-${object.objectID}`,

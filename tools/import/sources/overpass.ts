@@ -27,7 +27,7 @@ const elementSchema = type({
 });
 const responseSchema = type({ elements: elementSchema.array(), 'remark?': 'string' });
 
-export type Bounds = typeof boundsSchema.infer;
+type Bounds = typeof boundsSchema.infer;
 
 export interface OsmMuseum {
   /** Includes the element type, because node, way and relation ids collide. */

@@ -67,6 +67,8 @@ export class FakeSources implements SourceData {
   });
 
   async startServer(): Promise<void> {
+    // An idle timeout would reset a reused connection on a slow machine.
+    this.server.keepAliveTimeout = 0;
     await once(this.server.listen(0, '127.0.0.1'), 'listening');
     this.origin = `http://127.0.0.1:${(this.server.address() as AddressInfo).port}`;
   }

@@ -20,7 +20,7 @@ export interface DiscoveryOptions {
 }
 
 /** Takes the best-known museum of every country first, then the best-known of the others. */
-export function selectMuseums(museums: readonly Entity[], museumCount: number): Entity[] {
+function selectMuseums(museums: readonly Entity[], museumCount: number): Entity[] {
   const ranked = [...museums].sort((a, b) => b.sitelinkCount - a.sitelinkCount || compareIds(a, b));
   const firstOfEachCountry = removeDuplicates(ranked, (museum) => {
     const coordinates = getCoordinates(museum);
