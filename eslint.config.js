@@ -34,7 +34,7 @@ const IMPORT_ZONES = [
   ...Object.entries(ALLOWED_IMPORTS).map(([directory, allowed]) => ({
     target: `./src/${directory}`,
     from: './src',
-    except: [directory, ...allowed].map((name) => `./${name}`),
+    except: [...new Set([directory, ...allowed])].map((name) => `./${name}`),
   })),
 ];
 
