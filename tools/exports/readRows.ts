@@ -64,10 +64,8 @@ function readJsonArray(directory: string, fileName: string, problems: string[]):
     const bytes = readFileSync(path.join(directory, fileName));
     json = JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
   } catch (error) {
-    throw new ExportError([
-      ...problems,
-      `${fileName} cannot be read as UTF-8 JSON: ${(error as Error).message}`,
-    ]);
+    const cause = (error as Error).message.replace(/\s+/g, ' ');
+    throw new ExportError([...problems, `${fileName} cannot be read as UTF-8 JSON: ${cause}`]);
   }
   if (Array.isArray(json)) return json;
   if (!isJsonObject(json) || !Array.isArray(json.elements)) {

@@ -12,26 +12,30 @@ import { insertRows, writeDatabase } from './sqliteWriter';
 import type { WorkerPool } from './workerPool';
 import { writeCatalogueDatabase } from './writeCatalogue';
 
-async function cacheImage(workers: WorkerPool, image: RecordImage): Promise<void> {
-  if (!existsSync(image.featuresPath)) {
-    await workers.run('cacheFeatures', image.imagePath, image.featuresPath);
-  }
-  if (image.large && !existsSync(image.large.cachePath)) {
-    await workers.run('cacheLargeImage', image.imagePath, image.large.cachePath, image.large.side);
-  }
-}
-
 /** Processes every image that is not in the cache. Throws `ExportError` with each unusable one. */
 export async function cacheImages(
   workers: WorkerPool,
   images: RecordImage[],
   onProgress: (completedCount: number, totalCount: number) => void,
 ): Promise<void> {
+  // Records that share an image share its task.
+  const tasks = new Map<string, Promise<void>>();
+  function fillCache(cachePath: string, runTask: () => Promise<void>): Promise<void> | undefined {
+    if (!tasks.has(cachePath) && !existsSync(cachePath)) tasks.set(cachePath, runTask());
+    return tasks.get(cachePath);
+  }
+  async function cacheImage({ imagePath, featuresPath, large }: RecordImage): Promise<void> {
+    await fillCache(featuresPath, () => workers.run('cacheFeatures', imagePath, featuresPath));
+    if (!large) return;
+    const { cachePath, side } = large;
+    await fillCache(cachePath, () => workers.run('cacheLargeImage', imagePath, cachePath, side));
+  }
+
   let completedCount = 0;
   const problems = await Promise.all(
     images.map(async (image, index) => {
       try {
-        await cacheImage(workers, image);
+        await cacheImage(image);
         return [];
       } catch (error) {
         const { message } = error as Error;

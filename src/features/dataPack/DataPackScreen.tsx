@@ -42,7 +42,7 @@ export function DataPackScreen(): ReactElement {
     <Screen header={<Header title={t`Data pack`} />} footer={<UpdateButton />}>
       <UpdateStatus />
       <Section title={t`On this phone`}>
-        <PackContents manifest={manifest} />
+        <PackContents />
         <Text variant="caption" color="textSecondary">
           {joinDetails([
             manifest.isSample ? t`Sample data` : null,
@@ -50,7 +50,6 @@ export function DataPackScreen(): ReactElement {
             formatByteCount(getPackByteCount(manifest)),
           ])}
         </Text>
-        <Text color="textSecondary">{t`Scanning, checklists and the map work with no signal.`}</Text>
       </Section>
       <Card isList>
         <ChoiceRow
