@@ -9,7 +9,7 @@ const NUMBER_SHAPE_PATTERN =
   /\b(?:\d+(?:\.(?:\d+|[A-Z]{2}(?=\.)))+[a-z]{0,2}|[A-Z]{1,4}(?:-[A-Z]-\d+|-?\d{2,})(?:[.-]\d+)*|(?:RF|MI|NG|GG|KM|RCIN) \d+(?:[ .-]\d+)*|[a-z]\d{4}[A-Z]\d{4})\b/;
 
 const SIZE_PATTERN =
-  /(?:\d[\d.,/ ]*(?:in\.?|[cm]m)? ?[x×+*] ?)*\d[\d.,/ ]*(?:in\b|[cme]m\b)|\d[\d.,]* ?[x×] ?\d[\d.,]*/g;
+  /(?:\d[\d.,/ ]*(?:(?:in\.?|[cm]m) ?)?[x×+*] ?)*\d[\d.,/ ]*(?:in\b|[cme]m\b)|\d[\d.,]* ?[x×] ?\d[\d.,]*/g;
 /** A number that wraps after its prefix or inside its parentheses: "(RF" and "1668)". */
 const WRAPPED_PREFIX_PATTERN = /(\([A-Z]{2,4}[ \d.A-Z-]*|\b(?:Inv|no)\.|-[A-Z]-)\n(?=[\dA-Z])/g;
 const DATE_PATTERN = /^(?:1\d{3}|20\d{2})(?:[-–—/]\d{1,4}|s)?\W*$/;

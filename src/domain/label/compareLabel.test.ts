@@ -61,6 +61,11 @@ describe('layouts', () => {
       accession: { status: 'mismatch', labelText: '1933.1157' },
     });
   });
+
+  it("reports every line of another work's title", () => {
+    const lines = ['Claude Monet (1840–1926)', 'Nymphéas', 'Water Lilies, 1906', 'Gallery East'];
+    expect(compareLines(lines)?.title.labelText).toBe('Nymphéas\nWater Lilies');
+  });
 });
 
 describe('title', () => {

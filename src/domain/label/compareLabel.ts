@@ -18,11 +18,13 @@ type Fields = LabelComparison['fields'];
 /** A line below this confidence can confirm a date or number, but cannot contradict it. */
 const MIN_NUMBER_CONFIDENCE = 0.75;
 const MIN_LEGIBLE_CONFIDENCE = 0.5;
+/** Below this, a line is the texture of the wall. */
+const MIN_TEXT_CONFIDENCE = 0.25;
 const MIN_LEGIBLE_LINE_COUNT = 2;
 const MIN_LEGIBLE_LETTER_COUNT = 16;
 const MIN_LEGIBLE_SHARE = 0.6;
 /** Bounds the work on a photo of a wall text or a book page. */
-const MAX_LINE_COUNT = 40;
+const MAX_LINE_COUNT = 30;
 const MAX_LINE_LENGTH = 160;
 const STATUS_PRIORITY: LabelStatus[] = ['match', 'partial', 'mismatch', 'absent'];
 const ABSENT: FieldComparison = { status: 'absent', labelText: null };
@@ -33,8 +35,7 @@ function cleanPass(pass: TextPass): TextPass {
       text: text.normalize('NFKC').replace(/\s+/g, ' ').trim().slice(0, MAX_LINE_LENGTH),
       confidence,
     }))
-    .filter(({ text }) => /[\p{L}\p{N}]{2}/u.test(text))
-    .slice(0, MAX_LINE_COUNT);
+    .filter(({ text }) => /[\p{L}\p{N}]{2}/u.test(text));
 }
 
 function isLegibleLine(line: TextLine): boolean {
@@ -74,7 +75,10 @@ function describeName(comparison: NameComparison, printedText: string | null): F
   return { status, labelText: words.length > 0 ? joinWords(words) : printedText };
 }
 
-function comparePass(pass: TextPass, record: LabelRecord): Fields {
+function comparePass(allLines: TextPass, record: LabelRecord): Fields {
+  const pass = allLines
+    .filter(({ confidence }) => confidence >= MIN_TEXT_CONFIDENCE)
+    .slice(0, MAX_LINE_COUNT);
   const lines = pass.map(({ text }) => text);
   const words = splitIntoWords(lines);
   const title = compareTitle(words, record.titles);
@@ -113,10 +117,17 @@ function selectBestComparison(fieldsByPass: Fields[], field: LabelField): FieldC
 export function compareLabel(passes: TextPass[], record: LabelRecord): LabelComparison | null {
   const rankedPasses = passes
     .map(cleanPass)
-    .sort((first, second) => getLegibilityScore(second) - getLegibilityScore(first));
+    .map((pass) => ({ pass, score: getLegibilityScore(pass) }))
+    .sort((first, second) => second.score - first.score)
+    .map(({ pass }) => pass);
   const [bestPass = []] = rankedPasses;
 
-  const fieldsByPass = rankedPasses.map((pass) => comparePass(pass, record));
+  const fieldsByPass: Fields[] = [];
+  for (const pass of rankedPasses) {
+    const passFields = comparePass(pass, record);
+    fieldsByPass.push(passFields);
+    if (Object.values(passFields).every(({ status }) => status === 'match')) break;
+  }
   const fields = {
     title: selectBestComparison(fieldsByPass, 'title'),
     artist: selectBestComparison(fieldsByPass, 'artist'),
@@ -128,5 +139,6 @@ export function compareLabel(passes: TextPass[], record: LabelRecord): LabelComp
   const statuses = Object.values(fields).map(({ status }) => status);
   const isConfirmed = statuses.includes('match') && !statuses.includes('mismatch');
   if (!isConfirmed && !isLegible(bestPass)) return null;
-  return { rawText: bestPass.map(({ text }) => text).join('\n'), fields };
+  const textLines = bestPass.filter(({ confidence }) => confidence >= MIN_TEXT_CONFIDENCE);
+  return { rawText: textLines.map(({ text }) => text).join('\n'), fields };
 }

@@ -20,6 +20,7 @@ function createKeys(names: string[]): string[] {
 function findWholePhrases(words: LabelWord[], keys: string[]): WordWindow | null {
   const options = { wholePhrases: true };
   const window = findBestWindow(words, keys, options);
+  if (window?.ratio === 1 || !words.some((word) => word.isParenthetical)) return window;
   const mainWords = words.filter((word) => !word.isParenthetical);
   const mainWindow = findBestWindow(mainWords, keys, options);
   return (mainWindow?.ratio ?? 0) > (window?.ratio ?? 0) ? mainWindow : window;

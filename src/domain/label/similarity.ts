@@ -24,13 +24,21 @@ const EQUIVALENT_FORMS: Record<string, string> = {
 };
 const EQUIVALENT_FORM_PATTERN = new RegExp(Object.keys(EQUIVALENT_FORMS).join('|'), 'g');
 
-/** Returns a comparison key without case, diacritics, spaces or punctuation. */
-export function foldText(text: string): string {
+function removeNonLetters(text: string): string {
+  // Normalization and Unicode classes are slow on Hermes, and most words need neither.
+  if (/^[ -~]*$/.test(text)) return text.toLowerCase().replace(/[^a-z\d&]/g, '');
   return text
     .normalize('NFKD')
     .toLowerCase()
-    .replace(/[^\p{L}\p{N}&]/gu, '')
-    .replace(EQUIVALENT_FORM_PATTERN, (form) => EQUIVALENT_FORMS[form] ?? form);
+    .replace(/[^\p{L}\p{N}&]/gu, '');
+}
+
+/** Returns a comparison key without case, diacritics, spaces or punctuation. */
+export function foldText(text: string): string {
+  return removeNonLetters(text).replace(
+    EQUIVALENT_FORM_PATTERN,
+    (form) => EQUIVALENT_FORMS[form] ?? form,
+  );
 }
 
 export function removeParentheticals(text: string): string {
