@@ -13,7 +13,8 @@ import { Text } from '../../ui/Text';
 import { overlayColors, radii, spacing } from '../../ui/tokens';
 import { DarkThemeScope } from '../../ui/useTheme';
 
-const CANDIDATE_COUNT = 80;
+/** The catalogue starts with checklist works, which have a large image in the pack. */
+const CANDIDATE_COUNT = 20;
 /** Works of about the frame's proportions, which lose little to the crop. */
 const MIN_ASPECT_RATIO = 1.15;
 const MAX_ASPECT_RATIO = 1.7;
@@ -27,7 +28,7 @@ function useArtwork(stepIndex: number): ArtRecord | undefined {
   const wideRecords = records.filter(
     ({ aspectRatio }) => aspectRatio >= MIN_ASPECT_RATIO && aspectRatio <= MAX_ASPECT_RATIO,
   );
-  return wideRecords[stepIndex % wideRecords.length];
+  return wideRecords[stepIndex % wideRecords.length] ?? records[0];
 }
 
 /** A different work of the catalogue for each step, with its credit. It fills the spare height. */
@@ -42,7 +43,7 @@ export function WelcomeArtwork({ stepIndex }: { stepIndex: number }): ReactEleme
           recordId={record.id}
           size="large"
           contentFit="cover"
-          style={StyleSheet.absoluteFill}
+          style={[StyleSheet.absoluteFill, styles.image]}
         />
       )}
       {record && (
@@ -63,11 +64,15 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexGrow: 1,
     minHeight: 150,
     justifyContent: 'flex-end',
+    overflow: 'hidden',
+    paddingHorizontal: spacing.margin,
     backgroundColor: colors.surfaceSunken,
   },
+  // Museum photographs often include the edge of the frame.
+  image: { transform: [{ scale: 1.1 }] },
   credit: {
     alignSelf: 'flex-start',
-    marginHorizontal: spacing.margin,
+    maxWidth: '100%',
     marginBottom: spacing.md,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,

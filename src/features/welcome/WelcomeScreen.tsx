@@ -1,17 +1,18 @@
 import { useLingui } from '@lingui/react/macro';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { BackHandler, ScrollView, StatusBar, View } from 'react-native';
+import { BackHandler, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getCollectorType } from '../../domain/collectorType';
 import type { CollectorType } from '../../domain/types';
 import { createThemedStyles } from '../../ui/createThemedStyles';
 import { IconButton } from '../../ui/IconButton';
-import { MAX_CONTENT_WIDTH, overlayColors, spacing } from '../../ui/tokens';
+import { MAX_CONTENT_WIDTH, spacing } from '../../ui/tokens';
 import { QUESTIONS } from './questions';
 import { QuestionStep } from './QuestionStep';
 import { CameraStep, LocationStep, RevealStep } from './SetupSteps';
+import { StatusBarScrim } from './StatusBarScrim';
 import { WelcomeArtwork } from './WelcomeArtwork';
 
 const REVEAL_STEP_INDEX = QUESTIONS.length;
@@ -67,7 +68,6 @@ export function WelcomeScreen(): ReactElement {
 
   return (
     <View style={[styles.screen, { paddingBottom: insets.bottom }]}>
-      <StatusBar barStyle="light-content" />
       <ScrollView ref={scrollViewRef} bounces={false} contentContainerStyle={styles.content}>
         <WelcomeArtwork stepIndex={stepIndex} />
         {canGoBack && (
@@ -82,7 +82,7 @@ export function WelcomeScreen(): ReactElement {
         )}
         <View style={styles.step}>{renderStep()}</View>
       </ScrollView>
-      <View style={[styles.statusBarScrim, { height: insets.top }]} />
+      <StatusBarScrim />
     </View>
   );
 }
@@ -91,13 +91,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   content: { flexGrow: 1 },
   backButton: { position: 'absolute', start: spacing.md },
-  statusBarScrim: {
-    position: 'absolute',
-    top: 0,
-    start: 0,
-    end: 0,
-    backgroundColor: overlayColors.backdrop,
-  },
   step: {
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,
