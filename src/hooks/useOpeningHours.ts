@@ -55,7 +55,11 @@ export function useHoursFormatter(): HoursFormatter {
   const { i18n } = useLingui();
   return {
     formatTime: (minute) =>
-      i18n.date(new Date(minute * MS_PER_MINUTE), { timeStyle: 'short', timeZone: 'UTC' }),
+      i18n.date(new Date(minute * MS_PER_MINUTE), {
+        hour: 'numeric',
+        minute: '2-digit',
+        timeZone: 'UTC',
+      }),
     formatWeekday: (day, weekday) =>
       i18n.date(new Date(day * MS_PER_DAY), { weekday, timeZone: 'UTC' }),
   };

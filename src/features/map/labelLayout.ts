@@ -3,6 +3,7 @@ import { getWorldScale } from '../../domain/mercator';
 import type { Point } from '../../domain/types';
 import type { MapCity } from '../../pack/map/cities';
 import type { Marker } from './markerModel';
+import { MIN_CITY_ZOOM } from './viewport';
 
 /** In screen points at a text scale of 1. */
 export const LABEL_WIDTH = 124;
@@ -16,8 +17,6 @@ const WIDE_CHARACTER_WIDTH = 12;
 const FIRST_WIDE_CHARACTER_CODE = 0x2e80;
 
 const MIN_PIN_LABEL_ZOOM = 8;
-/** From this zoom a cluster is named after its best-known museum, and below it after its city. */
-const MIN_CLUSTER_LABEL_ZOOM = 11;
 /** A city this close to a marker, in screen points beyond its edge, is labelled at the marker. */
 const CITY_SNAP_DISTANCE = 10;
 
@@ -92,25 +91,32 @@ export function layOutLabels(input: LayoutInput): MapLabel[] {
     }
   }
 
-  for (const marker of markers) {
-    if (zoom < (marker.museumCount === 1 ? MIN_PIN_LABEL_ZOOM : MIN_CLUSTER_LABEL_ZOOM)) continue;
-    const text = getMuseumName(marker.topMuseum, language);
-    const { key, x, y } = marker;
+  function labelMuseum(marker: Marker): void {
+    if (labelledMarkers.has(marker)) return;
+    const { key, x, y, topMuseum } = marker;
+    const text = getMuseumName(topMuseum, language);
     placeLabel({ key, kind: 'museum', text, x, y }, listMarkerOffsets(marker));
     labelledMarkers.add(marker);
   }
 
-  for (const city of cities) {
+  function labelCity(city: MapCity): void {
     const marker = markers.find(({ x, y, diameter }) => {
       const reach = (diameter / 2 + CITY_SNAP_DISTANCE) / scale;
       return Math.abs(x - city.x) < reach && Math.abs(y - city.y) < reach;
     });
-    if (marker && labelledMarkers.has(marker)) continue;
+    if (marker && labelledMarkers.has(marker)) return;
     const { x, y } = marker ?? city;
     const key = `city-${city.id}/${Math.floor(city.x)}`;
     const offsets = marker ? listMarkerOffsets(marker) : [1, -1];
     placeLabel({ key, kind: 'city', text: city.name, x, y }, offsets);
     if (marker) labelledMarkers.add(marker);
+  }
+
+  // Within a city, a cluster takes the name of its best-known museum; further out, of its city.
+  if (zoom >= MIN_CITY_ZOOM) markers.forEach(labelMuseum);
+  cities.forEach(labelCity);
+  if (zoom >= MIN_PIN_LABEL_ZOOM) {
+    markers.filter(({ museumCount }) => museumCount === 1).forEach(labelMuseum);
   }
   return labels;
 }

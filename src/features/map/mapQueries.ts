@@ -3,7 +3,7 @@ import { listCities, type MapCity, searchCities } from '../../pack/map/cities';
 import type { MapMuseum } from '../../pack/map/mapMuseum';
 import { listMarkers, type MapMarker } from '../../pack/map/markers';
 import { searchMuseums } from '../../pack/map/searchMuseums';
-import type { Viewport } from './viewport';
+import { getClusterLevel, type Viewport } from './viewport';
 
 export const NEARBY_LIMIT = 30;
 
@@ -19,10 +19,9 @@ export interface ViewportData {
 }
 
 export async function readViewport(database: Database, viewport: Viewport): Promise<ViewportData> {
-  const level = Math.floor(viewport.zoom);
   const [markers, cities] = await Promise.all([
-    listMarkers(database, viewport, level),
-    listCities(database, viewport, level),
+    listMarkers(database, viewport, getClusterLevel(viewport.zoom)),
+    listCities(database, viewport, Math.floor(viewport.zoom)),
   ]);
   return { markers, cities, zoom: viewport.zoom };
 }

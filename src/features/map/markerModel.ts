@@ -4,9 +4,10 @@ import { MAX_ZOOM } from '../../pack/map/mapFormat';
 import type { MapMuseum } from '../../pack/map/mapMuseum';
 import type { MapMarker } from '../../pack/map/markers';
 import { MIN_TOUCH_SIZE } from '../../ui/tokens';
+import { getClusterLevel, getClusterLevelZoom } from './viewport';
 
 /** Splitting by one level often leaves one cluster; two levels always show a visible change. */
-const MIN_EXPANSION_ZOOM_CHANGE = 2;
+const MIN_EXPANSION_LEVEL_COUNT = 2;
 
 export interface Marker extends MapMarker {
   /** Stable while the marker is on screen, across zooms and filters. */
@@ -93,6 +94,6 @@ export function findMarkerAt(markers: Marker[], touch: Point, zoom: number): Mar
 /** The zoom that splits `cluster`, or null when its members are coincident. */
 export function getExpansionZoom(cluster: MapMarker, zoom: number): number | null {
   if (cluster.maxZoom >= MAX_ZOOM) return null;
-  const minZoom = Math.floor(zoom) + MIN_EXPANSION_ZOOM_CHANGE;
-  return Math.min(MAX_ZOOM, Math.max(cluster.maxZoom + 1, minZoom));
+  const minLevel = getClusterLevel(zoom) + MIN_EXPANSION_LEVEL_COUNT;
+  return getClusterLevelZoom(Math.min(MAX_ZOOM, Math.max(cluster.maxZoom + 1, minLevel)));
 }

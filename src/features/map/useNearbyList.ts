@@ -13,7 +13,7 @@ import { type CameraPosition, containsPoint, getVisibleBounds, type Size } from 
 const MIN_CENTER_ORIGIN_ZOOM = 8;
 
 export interface NearbyList {
-  /** What the distances are measured from; with `none` the list is in order of fame. */
+  /** What the distances are measured from; with `none` the list is in order of prominence. */
   origin: 'user' | 'mapCenter' | 'none';
   museums: (MapMuseum & { distanceM?: number })[];
 }
@@ -32,10 +32,13 @@ export function useNearbyList(options: NearbyListOptions): {
   const { position, size, fix, filterMuseums } = options;
   const { manifest, database } = usePack();
   const bounds = getVisibleBounds(position, size);
-  const fixPoint = fix && projectToWorld(fix);
-  const isUserInView =
-    fixPoint && containsPoint(bounds, { x: wrapNear(fixPoint.x, position.x), y: fixPoint.y });
-  const userOrigin = isUserInView ? fix : null;
+
+  function isInView(coordinates: Coordinates): boolean {
+    const { x, y } = projectToWorld(coordinates);
+    return containsPoint(bounds, { x: wrapNear(x, position.x), y });
+  }
+
+  const userOrigin = fix && isInView(fix) ? fix : null;
 
   async function listByDistance(origin: Coordinates): Promise<NearbyList['museums']> {
     if (filterMuseums) return sortByDistance(filterMuseums, origin).slice(0, NEARBY_LIMIT);
@@ -43,8 +46,10 @@ export function useNearbyList(options: NearbyListOptions): {
   }
 
   async function listBestKnown(): Promise<MapMuseum[]> {
-    if (filterMuseums) return [...filterMuseums].sort((a, b) => a.museumIndex - b.museumIndex);
-    const markers = await listMarkers(database, bounds, Math.floor(position.zoom) + 1);
+    if (filterMuseums) {
+      return filterMuseums.filter(isInView).sort((a, b) => a.museumIndex - b.museumIndex);
+    }
+    const markers = await listMarkers(database, bounds, Math.floor(position.zoom));
     const museumIds = markers.slice(0, NEARBY_LIMIT).map(({ topMuseum }) => topMuseum.id);
     return listMapMuseums(database, museumIds);
   }

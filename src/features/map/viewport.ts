@@ -9,6 +9,11 @@ const QUERY_MARGIN = 48;
 /** Labels are laid out again at each such step. Zooming in within a step only spreads them. */
 const ZOOM_STEP = 0.5;
 
+/** From this zoom the map shows one city, and museums matter more than geography. */
+export const MIN_CITY_ZOOM = 11;
+/** Below it, clusters split this much later, which leaves room for the basemap and city names. */
+const OVERVIEW_CLUSTER_DELAY = 0.5;
+
 export interface Size {
   width: number;
   height: number;
@@ -86,6 +91,16 @@ export function getViewport(camera: CameraPosition, size: Size): Viewport {
     minY: Math.floor(bounds.minY / step) * step,
     maxY: Math.ceil(bounds.maxY / step) * step,
   };
+}
+
+/** The level of the pack's clusters to draw at `zoom`. */
+export function getClusterLevel(zoom: number): number {
+  return Math.floor(zoom < MIN_CITY_ZOOM ? zoom - OVERVIEW_CLUSTER_DELAY : zoom);
+}
+
+/** The lowest zoom that draws the clusters of `level`. */
+export function getClusterLevelZoom(level: number): number {
+  return level < MIN_CITY_ZOOM ? level + OVERVIEW_CLUSTER_DELAY : level;
 }
 
 export function containsPoint(bounds: WorldBounds, { x, y }: Point): boolean {

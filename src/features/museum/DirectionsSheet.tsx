@@ -23,7 +23,10 @@ import { Text } from '../../ui/Text';
 
 async function listInstalledLinks(links: LinkService, museum: Museum): Promise<DirectionsLink[]> {
   const candidates = listDirectionsLinks(museum);
-  const results = await Promise.all(candidates.map((link) => links.canOpenUrl(link.detectionUrl)));
+  // iOS rejects a scheme that Info.plist does not declare, such as Android's Google Maps scheme.
+  const results = await Promise.all(
+    candidates.map((link) => links.canOpenUrl(link.detectionUrl).catch(() => false)),
+  );
   const installed = candidates.filter((_, index) => results[index]);
   return [...new Map(installed.map((link) => [link.appName, link])).values()];
 }
