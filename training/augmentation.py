@@ -68,6 +68,28 @@ def add_veiling_glare(rng: Generator, view: Image) -> Image:
     return np.asarray(view + (rng.uniform(130, 240) - view) * veil, np.uint8)
 
 
+def add_bright_reflection(rng: Generator, view: Image) -> Image:
+    """Mirror a sunlit window with glazing bars, or a dark visitor, in the glass of a uint8 `view`."""
+    size = len(view)
+    extent = (size * rng.uniform((0.12, 0.2), (0.4, 0.7))).astype(int)
+    start = rng.integers(-extent // 3, size - extent // 2)
+    (left, top), (right, bottom) = start.tolist(), (start + extent).tolist()
+    light = np.zeros_like(view)
+    color = (rng.uniform(40, 200) * rng.uniform((0.3, 0.6, 0.6), 1)).tolist()
+    if rng.random() < 0.25:
+        light[:] = np.array(color) * 0.3
+        axes = ((right - left) // 3, bottom - top)
+        cv2.ellipse(light, ((left + right) // 2, bottom), axes, 0, 0, 360, (0, 0, 0), -1)
+    else:
+        cv2.rectangle(light, (left, top), (right, bottom), color, -1)
+        for x in rng.integers(left, right, rng.integers(0, 4)).tolist():
+            cv2.line(light, (x, top), (x, bottom), (0, 0, 0), int(rng.integers(1, 3)))
+        for y in rng.integers(top, bottom, rng.integers(0, 3)).tolist():
+            cv2.line(light, (left, y), (right, y), (0, 0, 0), int(rng.integers(1, 3)))
+    blurred = cv2.GaussianBlur(light, (5, 5), rng.uniform(0.4, 1.2))
+    return cv2.addWeighted(view, rng.uniform(0.35, 0.9), blurred, 1, rng.uniform(0, 40))
+
+
 def stretch_contrast(rng: Generator, view: Image) -> Image:
     """Clip the shadows and highlights of each channel, as a retouched reproduction does."""
     low, high = np.percentile(view[::4, ::4], (rng.uniform(0, 15), rng.uniform(92, 100)), (0, 1))

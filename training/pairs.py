@@ -9,6 +9,7 @@ from numpy.random import Generator
 from numpy.typing import NDArray
 
 from augmentation import (
+    add_bright_reflection,
     add_frame,
     add_veiling_glare,
     render_photo,
@@ -162,6 +163,8 @@ def sample_embedding_pair(rng: Generator, painting: Image, crop: Matrix) -> tupl
         reference = stretch_contrast(rng, reference)
     if rng.random() < 0.25:
         photo = add_veiling_glare(rng, photo)
+    if rng.random() < 0.3:
+        photo = add_bright_reflection(rng, photo)
     return render_photo(rng, photo, max_blur_sigma=1.6), render_reference(rng, reference)
 
 

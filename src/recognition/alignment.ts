@@ -3,6 +3,7 @@ import type { SkImage } from '@shopify/react-native-skia';
 import { matchCells } from './cellMatching';
 import { computeDescriptors, GRID_SIZE, type DescriptorGrid } from './descriptors';
 import {
+  getArea,
   invertHomography,
   mapUnitSquareTo,
   multiplyHomographies,
@@ -17,12 +18,12 @@ import { getDistance, isPlausibleQuad, projectUnitSquare } from './quad';
 import type { RecognitionRuntime } from './runtime';
 import { findVisibleRegion } from './visibleRegion';
 
-const MAX_PASS_COUNT = 3;
 const INLIER_TOLERANCE = 0.7 / GRID_SIZE;
 const CONVERGED_SHIFT = 0.3 / GRID_SIZE;
+const MIN_FINAL_INLIER_COUNT = 40;
 // A true match gains inliers as the view is rectified, so each pass demands more of them.
-const MIN_INLIER_COUNTS = [10, 16, 20];
-const MIN_VISIBLE_AREA = 0.06;
+const MIN_INLIER_COUNTS = [10, 24, MIN_FINAL_INLIER_COUNT];
+const MIN_VISIBLE_AREA = 0.025;
 
 /** A record's view and the photo's view of the same region. */
 export interface ViewComparison {
@@ -35,6 +36,8 @@ export interface ViewComparison {
 export interface Alignment {
   /** From the record's unit square to photo pixels. */
   recordToPhoto: Homography;
+  /** The part of the record that `comparison` covers. */
+  comparedRegion: Rectangle;
   comparison: ViewComparison;
 }
 
@@ -87,10 +90,12 @@ export async function alignRecord(
   estimate: Homography,
 ): Promise<Alignment | null> {
   const region = findVisibleRegion(UNIT_SQUARE, estimate, getImageSize(photo));
-  if (!region || region.width * region.height < MIN_VISIBLE_AREA) return null;
-  const aspectRatio = thumbnail.width() / thumbnail.height();
-  const isPlausible = (recordToPhoto: Homography): boolean =>
-    isPlausibleQuad(projectUnitSquare(recordToPhoto), aspectRatio);
+  if (!region || getArea(region) < MIN_VISIBLE_AREA) return null;
+  const aspectRatio = (thumbnail.width() * region.width) / (thumbnail.height() * region.height);
+  const isPlausible = (recordToPhoto: Homography): boolean => {
+    const viewToPhoto = multiplyHomographies(recordToPhoto, mapUnitSquareTo(region));
+    return isPlausibleQuad(projectUnitSquare(viewToPhoto), aspectRatio);
+  };
   if (!isPlausible(estimate)) return null;
 
   const recordToThumbnail = mapUnitSquareToImage(thumbnail);
@@ -103,8 +108,10 @@ export async function alignRecord(
     if (!fit || fit.inliers.length < MIN_INLIER_COUNTS[pass]!) return null;
     recordToPhoto = applyCorrection(recordToPhoto, region, fit.homography);
     if (!isPlausible(recordToPhoto)) return null;
-    if (pass + 1 === MAX_PASS_COUNT || getMeanShift(fit) < CONVERGED_SHIFT) {
-      return { recordToPhoto, comparison };
+    const hasConverged =
+      fit.inliers.length >= MIN_FINAL_INLIER_COUNT && getMeanShift(fit) < CONVERGED_SHIFT;
+    if (hasConverged || pass + 1 === MIN_INLIER_COUNTS.length) {
+      return { recordToPhoto, comparedRegion: region, comparison };
     }
   }
 }

@@ -4,16 +4,37 @@ import { LIKELY_MIN_LIKENESS } from '../domain/outcome';
 import type { Point } from '../domain/types';
 import { alignRecord, type Alignment } from './alignment';
 import { INNER_REGION } from './embedding';
-import { invertHomography, projectPoint, UNIT_SQUARE, type Homography } from './homography';
+import {
+  getArea,
+  invertHomography,
+  projectPoint,
+  UNIT_SQUARE,
+  type Homography,
+  type Rectangle,
+  type Size,
+} from './homography';
 import { getImageSize } from './imageRenderer';
 import { containsPoint, getDistance } from './quad';
 import type { ScanContext } from './scanContext';
 import { compareCrop, createCrop, type CropPair } from './signals';
 import { findVisibleRegion } from './visibleRegion';
 
+const MIN_INNER_AREA = 0.12;
+
 /** A record that was aligned with a canvas in the photo. */
 export interface Candidate extends Alignment, CropPair {
   recordIndex: number;
+}
+
+/** Returns the visible inner canvas, or all that is visible of a small close-up. */
+function findCropRegion(
+  { recordToPhoto, comparedRegion }: Alignment,
+  photoSize: Size,
+): Rectangle | null {
+  const innerRegion = findVisibleRegion(INNER_REGION, recordToPhoto, photoSize);
+  return innerRegion && getArea(innerRegion) >= MIN_INNER_AREA
+    ? innerRegion
+    : findVisibleRegion(comparedRegion, recordToPhoto, photoSize);
 }
 
 /** Aligns a record from `estimate` and measures its likeness; null when it does not align. */
@@ -25,7 +46,7 @@ export async function examineRecord(
 ): Promise<Candidate | null> {
   const alignment = await alignRecord(runtime, photo, thumbnail, estimate);
   if (!alignment) return null;
-  const region = findVisibleRegion(INNER_REGION, alignment.recordToPhoto, getImageSize(photo));
+  const region = findCropRegion(alignment, getImageSize(photo));
   if (!region) return null;
   const photoCrop = await createCrop(runtime, photo, alignment.recordToPhoto, region);
   return { recordIndex, ...alignment, ...(await compareCrop(runtime, photoCrop, thumbnail)) };

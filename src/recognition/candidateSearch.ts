@@ -23,7 +23,7 @@ export interface RankedRecord {
 export interface CandidateRanking {
   best: Candidate;
   /** The other records that were examined on the same canvas, the most alike first. */
-  runnersUp: RankedRecord[];
+  runnersUp: (Candidate | RankedRecord)[];
 }
 
 async function listNearestRecords(context: ScanContext, query: Float32Array): Promise<number[]> {

@@ -1,24 +1,12 @@
-import { SIGNAL_THRESHOLDS } from '../domain/outcome';
+import { LIKELY_MIN_LIKENESS } from '../domain/outcome';
 import { coversPoint, examineRecord, getPhotoCenter, type Candidate } from './candidate';
 import { mapUnitSquareTo, multiplyHomographies } from './homography';
 import { withThumbnail, type ScanContext } from './scanContext';
+import { SEARCH_STAGES } from './searchStages';
 import { computeGeometry } from './signals';
 import { collectVotes, type Vote } from './voting';
 
-interface SearchStage {
-  /** The pyramid levels to add. A level of resolution 24 has about 24 x 24 cells. */
-  resolutions: number[];
-  minVoteScore: number;
-  maxAttemptCount: number;
-}
-
-// Cheap levels run first; a later stage runs only while no conclusive canvas covers the centre.
-const SEARCH_STAGES: SearchStage[] = [
-  { resolutions: [24], minVoteScore: 25, maxAttemptCount: 3 },
-  { resolutions: [17, 34], minVoteScore: 20, maxAttemptCount: 3 },
-  { resolutions: [12, 48], minVoteScore: 15, maxAttemptCount: 3 },
-  { resolutions: [68], minVoteScore: 0, maxAttemptCount: 4 },
-];
+const CONCLUSIVE_GEOMETRY = 0.7;
 // After a conclusive match, a vote with this share of its score may be a copy of the same work.
 const RIVAL_SCORE_SHARE = 0.3;
 // A record gets another attempt when a later level votes for it this much more strongly.
@@ -35,10 +23,7 @@ function examineVote(context: ScanContext, vote: Vote): Promise<Candidate | null
 }
 
 function isConclusive({ likeness, comparison }: Candidate): boolean {
-  return (
-    likeness >= SIGNAL_THRESHOLDS.likeness &&
-    computeGeometry(comparison) >= SIGNAL_THRESHOLDS.geometry
-  );
+  return likeness >= LIKELY_MIN_LIKENESS && computeGeometry(comparison) >= CONCLUSIVE_GEOMETRY;
 }
 
 /** Finds the records that align with a part of the photo, with the best alignment of each. */
@@ -49,9 +34,10 @@ export async function locateCanvases(context: ScanContext): Promise<Candidate[]>
   const votes: Vote[] = [];
   let centerVote: Vote | undefined;
 
-  for (const { resolutions, minVoteScore, maxAttemptCount } of SEARCH_STAGES) {
-    for (const resolution of resolutions) {
-      votes.push(...(await collectVotes(runtime, index, photo, resolution)));
+  for (const { levels, minVoteScore, maxAttemptCount, isLastResort } of SEARCH_STAGES) {
+    if (isLastResort && [...candidates.values()].some(isConclusive)) break;
+    for (const level of levels) {
+      votes.push(...(await collectVotes(runtime, index, photo, level)));
     }
     votes.sort((first, second) => second.score - first.score);
 

@@ -1,11 +1,10 @@
 export type Color = [number, number, number];
 
-export interface ColorCluster {
-  color: Color;
-  pixelCount: number;
-}
+/** The indices of the colours in one cluster. */
+export type Cluster = number[];
 
 const ITERATION_COUNT = 5;
+const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
 
 export function getSquaredColorDistance(first: Color, second: Color): number {
   const x = first[0] - second[0];
@@ -14,19 +13,20 @@ export function getSquaredColorDistance(first: Color, second: Color): number {
   return x * x + y * y + z * z;
 }
 
-export function getMeanColor(colors: readonly Color[]): Color {
+export function getMeanColor(colors: readonly Color[], cluster: Cluster): Color {
   const sum: Color = [0, 0, 0];
-  for (const color of colors) {
+  for (const index of cluster) {
+    const color = colors[index]!;
     sum[0] += color[0];
     sum[1] += color[1];
     sum[2] += color[2];
   }
-  return [sum[0] / colors.length, sum[1] / colors.length, sum[2] / colors.length];
+  return [sum[0] / cluster.length, sum[1] / cluster.length, sum[2] / cluster.length];
 }
 
-function groupByNearestCenter(colors: readonly Color[], centers: readonly Color[]): Color[][] {
-  const groups = centers.map((): Color[] => []);
-  for (const color of colors) {
+function groupByNearestCenter(colors: readonly Color[], centers: readonly Color[]): Cluster[] {
+  const clusters = centers.map((): Cluster => []);
+  colors.forEach((color, colorIndex) => {
     let nearestIndex = 0;
     let nearestDistance = Infinity;
     for (let index = 0; index < centers.length; index++) {
@@ -36,24 +36,22 @@ function groupByNearestCenter(colors: readonly Color[], centers: readonly Color[
         nearestDistance = distance;
       }
     }
-    groups[nearestIndex]!.push(color);
-  }
-  return groups.filter((group) => group.length > 0);
+    clusters[nearestIndex]!.push(colorIndex);
+  });
+  return clusters.filter((cluster) => cluster.length > 0);
 }
 
-/**
- * Runs k-means from evenly spaced samples, so the result is deterministic and two aligned images
- * start from the same points. An image with few colours yields fewer than `clusterCount` clusters.
- */
-export function clusterColors(colors: readonly Color[], clusterCount: number): ColorCluster[] {
-  // The golden ratio spreads the samples over both axes of a row-major image.
+/** Runs k-means from fixed samples. Few distinct colours yield fewer than `clusterCount` clusters. */
+export function clusterColors(colors: readonly Color[], clusterCount: number): Cluster[] {
+  // Multiples of the golden ratio spread the samples over both axes of a row-major image.
   const seeds = Array.from(
     { length: clusterCount },
-    (_, index) => colors[Math.floor((((index + 0.5) * 0.618034) % 1) * colors.length)]!,
+    (_, index) => colors[Math.floor((((index + 0.5) * GOLDEN_RATIO) % 1) * colors.length)]!,
   );
-  let groups = groupByNearestCenter(colors, seeds);
+  let clusters = groupByNearestCenter(colors, seeds);
   for (let iteration = 1; iteration < ITERATION_COUNT; iteration++) {
-    groups = groupByNearestCenter(colors, groups.map(getMeanColor));
+    const centers = clusters.map((cluster) => getMeanColor(colors, cluster));
+    clusters = groupByNearestCenter(colors, centers);
   }
-  return groups.map((group) => ({ color: getMeanColor(group), pixelCount: group.length }));
+  return clusters;
 }

@@ -22,6 +22,10 @@ export interface Rectangle extends Size, Point {}
 
 export const UNIT_SQUARE: Rectangle = { x: 0, y: 0, width: 1, height: 1 };
 
+export function getArea({ width, height }: Size): number {
+  return width * height;
+}
+
 export function createScaling(scaleX: number, scaleY: number = scaleX): Homography {
   return [scaleX, 0, 0, 0, scaleY, 0, 0, 0, 1];
 }

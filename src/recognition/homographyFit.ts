@@ -1,7 +1,7 @@
 import type { Point } from '../domain/types';
 import { projectPoint, type Homography } from './homography';
 
-/** Both points are in the unit square, which keeps the normal equations well conditioned. */
+/** Coordinates are of the order of 1, which keeps the normal equations well conditioned. */
 export interface Correspondence {
   source: Point;
   target: Point;
@@ -14,8 +14,9 @@ export interface HomographyFit {
 
 const UNKNOWN_COUNT = 8;
 const IDENTITY: Homography = [1, 0, 0, 0, 1, 0, 0, 0, 1];
-// Pulls the linear and the perspective terms towards the identity where the points leave them free.
-const RIDGE_WEIGHTS = [1e-3, 1e-3, 0, 1e-3, 1e-3, 0, 2e-3, 2e-3];
+// These decide the linear and perspective terms where the points leave them free.
+const PROJECTIVE_RIDGE_WEIGHTS = [1e-3, 1e-3, 0, 1e-3, 1e-3, 0, 2e-3, 2e-3];
+const AFFINE_RIDGE_WEIGHTS = [0.03, 0.03, 0, 0.03, 0.03, 0, 1e9, 1e9];
 const MIN_CORRESPONDENCE_COUNT = 4;
 const SEED_COUNT = 24;
 // Multiples of the inlier tolerance; a translation explains only the neighbourhood of its seed.
@@ -47,15 +48,15 @@ function addEquation(normalRows: number[][], equation: number[]): void {
   }
 }
 
-/** Fits by ridge least squares; `stiffness` scales the pull towards a pure translation. */
-export function fitHomography(
+/** Fits by least squares; each of `ridgeWeights` pulls one element towards the identity's. */
+function fitWithRidge(
   correspondences: readonly Correspondence[],
-  stiffness = 1,
+  ridgeWeights: number[],
 ): Homography {
-  const normalRows = RIDGE_WEIGHTS.map((weight, unknown) => {
+  const normalRows = ridgeWeights.map((weight, unknown) => {
     const row = new Array<number>(UNKNOWN_COUNT + 1).fill(0);
-    row[unknown] = weight * stiffness;
-    row[UNKNOWN_COUNT] = weight * stiffness * IDENTITY[unknown]!;
+    row[unknown] = weight;
+    row[UNKNOWN_COUNT] = weight * IDENTITY[unknown]!;
     return row;
   });
   for (const { source, target } of correspondences) {
@@ -65,6 +66,23 @@ export function fitHomography(
   }
   const [a = 1, b = 0, c = 0, d = 0, e = 1, f = 0, g = 0, h = 0] = solveLinearSystem(normalRows);
   return [a, b, c, d, e, f, g, h, 1];
+}
+
+/** `stiffness` scales the pull towards a translation; at 0, four points are fitted exactly. */
+export function fitHomography(
+  correspondences: readonly Correspondence[],
+  stiffness = 1,
+): Homography {
+  return fitWithRidge(
+    correspondences,
+    PROJECTIVE_RIDGE_WEIGHTS.map((weight) => weight * stiffness),
+  );
+}
+
+/** Fits an affine transform that stays near a translation unless many points show otherwise. */
+export function fitAffine(correspondences: readonly Correspondence[]): Homography {
+  const [a, b, c, d, e, f] = fitWithRidge(correspondences, AFFINE_RIDGE_WEIGHTS);
+  return [a, b, c, d, e, f, 0, 0, 1];
 }
 
 export function listInliers(

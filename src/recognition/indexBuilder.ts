@@ -17,19 +17,23 @@ import {
 } from './imageRenderer';
 import {
   allocateIndexBytes,
-  MAP_SHIFT,
+  getFirstList,
+  LIST_COUNT,
   MAX_COORDINATE,
   packLocation,
   readRecognitionIndex,
   RECORD_RESOLUTIONS,
+  RECORD_SCALES,
+  RECORD_SHIFT,
 } from './recognitionIndex';
 import type { RecognitionRuntime, SkiaApi } from './runtime';
-import { extractWordCells, listTiles, WORD_COUNT } from './visualWords';
+import { createPyramidLevel, extractWordCells } from './visualWords';
 
 const THUMBNAIL_PIXEL_COUNT = 256 * 200;
 const THUMBNAIL_QUALITY = 60;
-// A posting in `features` is three integers: word, location and signature.
+// A posting in `features` is three integers: list, location and signature.
 const POSTING_LENGTH = 3;
+export const POSTING_BYTE_LENGTH = POSTING_LENGTH * Int32Array.BYTES_PER_ELEMENT;
 
 export interface RecordFeatures {
   /** WebP. The matcher verifies candidates against it. */
@@ -50,30 +54,27 @@ function encodeThumbnail(skia: SkiaApi, image: SkImage): Uint8Array {
   );
 }
 
-/** Lists each word once for each resolution; repeats would let flat areas outvote detail. */
+/** Lists each word once for each scale; repeats would let flat areas outvote detail. */
 async function computePostings(runtime: RecognitionRuntime, image: SkImage): Promise<Int32Array> {
   const postings: number[] = [];
-  for (const [resolutionIndex, resolution] of RECORD_RESOLUTIONS.entries()) {
+  for (const scale of RECORD_SCALES) {
     const seenWords = new Set<number>();
-    for (const tile of listTiles(image, resolution)) {
-      for (const { words, signature, column, row } of await extractWordCells(
-        runtime,
-        image,
-        tile,
-      )) {
+    const { cellsToImage, tiles } = createPyramidLevel(image, RECORD_RESOLUTIONS[scale]);
+    for (const tile of tiles) {
+      const cells = await extractWordCells(runtime, image, cellsToImage, tile);
+      for (const { words, signature, column, row } of cells) {
         const word = words[0]!;
         const isAddressable = Math.max(Math.abs(column), Math.abs(row)) < MAX_COORDINATE;
         if (seenWords.has(word) || !isAddressable) continue;
         seenWords.add(word);
-        postings.push(word, packLocation(resolutionIndex, column, row), signature);
+        postings.push(getFirstList(scale) + word, packLocation(0, column, row), signature);
       }
     }
   }
   return Int32Array.from(postings);
 }
 
-/** Computes what `buildRecognitionIndex` needs of a decoded record image. */
-export async function computeIndexFeatures(
+async function computeIndexFeatures(
   runtime: RecognitionRuntime,
   image: SkImage,
 ): Promise<Uint8Array> {
@@ -100,7 +101,7 @@ export async function computeRecordFeatures(
 
 function readPostings(features: Uint8Array, recordIndex: number): Int32Array {
   const postingBytes = features.length - EMBEDDING_LENGTH;
-  if (postingBytes < 0 || postingBytes % (POSTING_LENGTH * Int32Array.BYTES_PER_ELEMENT) !== 0) {
+  if (postingBytes < 0 || postingBytes % POSTING_BYTE_LENGTH !== 0) {
     throw new RangeError(`features[${recordIndex}] has an invalid length of ${features.length}`);
   }
   // The copy aligns the integers, whatever the offset of `features` in its buffer.
@@ -108,32 +109,31 @@ function readPostings(features: Uint8Array, recordIndex: number): Int32Array {
 }
 
 function computePostingStarts(features: readonly Uint8Array[]): Int32Array {
-  const starts = new Int32Array(WORD_COUNT + 1);
+  const starts = new Int32Array(LIST_COUNT + 1);
   features.forEach((recordFeatures, recordIndex) => {
     const postings = readPostings(recordFeatures, recordIndex);
     for (let offset = 0; offset < postings.length; offset += POSTING_LENGTH) {
       starts[postings[offset]! + 1]!++;
     }
   });
-  for (let word = 0; word < WORD_COUNT; word++) starts[word + 1]! += starts[word]!;
+  for (let list = 0; list < LIST_COUNT; list++) starts[list + 1]! += starts[list]!;
   return starts;
 }
 
 /** A record's position in `features` is its `recordIndex` in the matcher's results. */
 export function buildRecognitionIndex(features: readonly Uint8Array[]): Uint8Array {
   const nextPostings = computePostingStarts(features);
-  const indexBytes = allocateIndexBytes(features.length, nextPostings[WORD_COUNT]!);
+  const indexBytes = allocateIndexBytes(features.length, nextPostings[LIST_COUNT]!);
   const index = readRecognitionIndex(indexBytes);
   index.postingStarts.set(nextPostings);
 
   features.forEach((recordFeatures, recordIndex) => {
     const embedding = recordFeatures.subarray(0, EMBEDDING_LENGTH);
     index.embeddings.set(embedding, recordIndex * EMBEDDING_LENGTH);
-    const firstMapLocation = (recordIndex * RECORD_RESOLUTIONS.length) << MAP_SHIFT;
     const postings = readPostings(recordFeatures, recordIndex);
     for (let offset = 0; offset < postings.length; offset += POSTING_LENGTH) {
       const posting = nextPostings[postings[offset]!]!++;
-      index.locations[posting] = firstMapLocation + postings[offset + 1]!;
+      index.locations[posting] = (recordIndex << RECORD_SHIFT) | postings[offset + 1]!;
       index.signatures[posting] = postings[offset + 2]!;
     }
   });

@@ -1,12 +1,14 @@
+import type { SkImage } from '@shopify/react-native-skia';
+
 import { getOutcome } from '../domain/outcome';
 import type { Outcome, Quad, Signals } from '../domain/types';
-import { rankCandidates } from './candidateSearch';
+import { rankCandidates, type CandidateRanking } from './candidateSearch';
 import { createScaling, multiplyHomographies } from './homography';
 import { withDecodedImage } from './imageDecoder';
 import { projectUnitSquare } from './quad';
 import { readRecognitionIndex } from './recognitionIndex';
 import type { RecognitionRuntime } from './runtime';
-import type { ScanContext, ThumbnailReader } from './scanContext';
+import type { ThumbnailReader } from './scanContext';
 import { computeSignals } from './signals';
 
 export interface Identification {
@@ -36,8 +38,11 @@ export interface MatcherOptions {
   readThumbnail: ThumbnailReader;
 }
 
-async function identifyDecodedPhoto(context: ScanContext): Promise<Identification> {
-  const ranking = await rankCandidates(context);
+/** Applies the outcome rules to the best candidate. */
+export function createIdentification(
+  ranking: CandidateRanking | null,
+  photo: SkImage,
+): Identification {
   if (!ranking) {
     const signals = { likeness: 0, composition: 0, geometry: 0, palette: 0 };
     return { outcome: 'none', recordIndex: null, signals, margin: 0, canvasQuad: null };
@@ -49,7 +54,7 @@ async function identifyDecodedPhoto(context: ScanContext): Promise<Identificatio
   const outcome = getOutcome(signals, margin);
   if (outcome === 'none') return { outcome, recordIndex: null, signals, margin, canvasQuad: null };
 
-  const photoToUnitSquare = createScaling(1 / context.photo.width(), 1 / context.photo.height());
+  const photoToUnitSquare = createScaling(1 / photo.width(), 1 / photo.height());
   const canvasQuad = projectUnitSquare(multiplyHomographies(photoToUnitSquare, best.recordToPhoto));
   return { outcome, recordIndex: best.recordIndex, signals, margin, canvasQuad };
 }
@@ -58,8 +63,8 @@ export function createMatcher({ runtime, indexBytes, readThumbnail }: MatcherOpt
   const index = readRecognitionIndex(indexBytes);
   return {
     identifyPhoto: (photoBytes) =>
-      withDecodedImage(runtime.skia, photoBytes, (photo) =>
-        identifyDecodedPhoto({ runtime, index, readThumbnail, photo }),
+      withDecodedImage(runtime.skia, photoBytes, async (photo) =>
+        createIdentification(await rankCandidates({ runtime, index, readThumbnail, photo }), photo),
       ),
   };
 }

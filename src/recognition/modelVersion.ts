@@ -1,2 +1,6 @@
-/** Identifies the models and the index layout; a pack built with another version is unusable. */
-export const MODEL_VERSION = 'interim-1';
+/**
+ * A pack built with another version is unusable. The first part numbers the layout of the index
+ * and the method that computes it. The second is the start of the SHA-256 of the model files,
+ * which a test checks.
+ */
+export const MODEL_VERSION = '1-85148c3bc7cf';

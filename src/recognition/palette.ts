@@ -5,7 +5,6 @@ import {
   getMeanColor,
   getSquaredColorDistance,
   type Color,
-  type ColorCluster,
 } from './colorClustering';
 import { computeEarthMoverDistance } from './earthMoverDistance';
 import { CROP_SIZE, renderCrop } from './embedding';
@@ -15,6 +14,8 @@ import type { SkiaApi } from './runtime';
 
 const PALETTE_SIZE = 8;
 const SAMPLE_STRIDE = 4;
+// In squared 8-bit levels; keeps the noise of a flat channel from being stretched.
+const NOISE_VARIANCE = 4;
 
 export interface PaletteColor {
   /** 0 to 255. */
@@ -44,45 +45,51 @@ function sampleColors(crop: Uint8Array): Color[] {
   return colors;
 }
 
-function normalizeColors(colors: Color[]): Color[] {
-  const mean = getMeanColor(colors);
-  const variance = colors.reduce((s, c) => s + getSquaredColorDistance(c, mean), 0) / colors.length;
-  const scale = 1 / Math.sqrt(variance + 10);
-  return colors.map((c) => [
-    (c[0] - mean[0]) * scale,
-    (c[1] - mean[1]) * scale,
-    (c[2] - mean[2]) * scale,
-  ]);
+/**
+ * Gives each channel a mean of 0 and an equal variance, which removes exposure, white balance and
+ * haze. The colours then lie at a root-mean-square distance of 1 from their mean.
+ */
+function standardizeColors(colors: Color[]): Color[] {
+  const [red, green, blue] = [0, 1, 2].map((channel) => {
+    const values = colors.map((color) => color[channel]!);
+    const mean = values.reduce((sum, value) => sum + value) / values.length;
+    const variance = values.reduce((sum, value) => sum + (value - mean) ** 2, 0) / values.length;
+    const deviation = Math.sqrt(3 * (variance + NOISE_VARIANCE));
+    return values.map((value) => (value - mean) / deviation);
+  });
+  return colors.map((_, index) => [red![index]!, green![index]!, blue![index]!]);
 }
 
-function extractComparablePalette(crop: Uint8Array): ColorCluster[] {
-  return clusterColors(normalizeColors(sampleColors(crop)), PALETTE_SIZE);
-}
-
-/** Returns 1 minus the normalized earth-mover distance between the palettes of two crops. */
-export function computePaletteSimilarity(firstCrop: Uint8Array, secondCrop: Uint8Array): number {
-  const first = extractComparablePalette(firstCrop);
-  const second = extractComparablePalette(secondCrop);
-  const costs = first.map((source) =>
-    second.map((target) => Math.sqrt(getSquaredColorDistance(source.color, target.color))),
+/**
+ * Returns 1 minus the earth-mover distance between the standardized palettes of two aligned crops.
+ * The photo's palette is measured over the areas of the record's eight colours. Clustering each
+ * crop separately adds more noise than two different paintings differ by.
+ */
+export function computePaletteSimilarity(photoCrop: Uint8Array, recordCrop: Uint8Array): number {
+  const photoColors = standardizeColors(sampleColors(photoCrop));
+  const recordColors = standardizeColors(sampleColors(recordCrop));
+  const clusters = clusterColors(recordColors, PALETTE_SIZE);
+  const photoPalette = clusters.map((cluster) => getMeanColor(photoColors, cluster));
+  const recordPalette = clusters.map((cluster) => getMeanColor(recordColors, cluster));
+  const pixelCounts = clusters.map((cluster) => cluster.length);
+  const costs = photoPalette.map((source) =>
+    recordPalette.map((target) => Math.sqrt(getSquaredColorDistance(source, target))),
   );
-  const distance = computeEarthMoverDistance(
-    first.map(({ pixelCount }) => pixelCount),
-    second.map(({ pixelCount }) => pixelCount),
-    costs,
-  );
-  return 1 - distance;
+  return 1 - computeEarthMoverDistance(pixelCounts, pixelCounts, costs);
 }
 
 /** Returns up to eight dominant colours of `image`, the most frequent first. */
 export function extractDisplayPalette(skia: SkiaApi, image: SkImage): PaletteColor[] {
   const colors = sampleColors(renderCrop(skia, image, mapUnitSquareToImage(image), UNIT_SQUARE));
   return clusterColors(colors, PALETTE_SIZE)
-    .sort((first, second) => second.pixelCount - first.pixelCount)
-    .map(({ color: [red, green, blue], pixelCount }) => ({
-      red: Math.round(red),
-      green: Math.round(green),
-      blue: Math.round(blue),
-      weight: pixelCount / colors.length,
-    }));
+    .sort((first, second) => second.length - first.length)
+    .map((cluster) => {
+      const [red, green, blue] = getMeanColor(colors, cluster);
+      return {
+        red: Math.round(red),
+        green: Math.round(green),
+        blue: Math.round(blue),
+        weight: cluster.length / colors.length,
+      };
+    });
 }

@@ -1,7 +1,7 @@
 import { projectPoint, type Homography, type Rectangle, type Size } from './homography';
 import { containsPoint } from './quad';
 
-const SAMPLE_COUNT = 12;
+const SAMPLE_COUNT = 20;
 // A row or column counts as visible when it has this share of the most visible one's samples.
 const MIN_VISIBLE_SHARE = 0.7;
 

@@ -1,18 +1,18 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
 import { computeDescriptors, GRID_SIZE } from './descriptors';
-import { mapUnitSquareTo, type Size } from './homography';
+import { mapUnitSquareTo, multiplyHomographies, type Homography } from './homography';
 import { getImageSize } from './imageRenderer';
 import type { RecognitionRuntime } from './runtime';
 import { listTileSpans, type TileSpan } from './tiling';
 
 export const WORD_COUNT = 512 * 512;
-const WORDS_PER_CELL = 4;
+const WORDS_PER_CELL = 16;
 // The model outputs a cell's words and then its signature.
 const VALUES_PER_CELL = WORDS_PER_CELL + 1;
 
 export interface WordCell {
-  /** The nearest word first. */
+  /** In descending order of the chance that the same point of a record has that word. */
   words: Int32Array;
   /** 32 sign bits of the descriptor; their Hamming distance tells apart cells of one word. */
   signature: number;
@@ -24,35 +24,49 @@ export interface WordCell {
 export interface Tile {
   columns: TileSpan;
   rows: TileSpan;
-  cellSizePx: number;
 }
 
-/** A pyramid level's `resolution` is the square root of its cell count. */
-export function getCellSizePx({ width, height }: Size, resolution: number): number {
-  return Math.sqrt(width * height) / resolution;
+/** An image resampled into cells. */
+export interface PyramidLevel {
+  /** From cell coordinates, whose origin is the image's centre, to image pixels. */
+  cellsToImage: Homography;
+  tiles: Tile[];
 }
 
-/** Covers one pyramid level of `image` with tiles of the descriptor model's input size. */
-export function listTiles(image: SkImage, resolution: number): Tile[] {
-  const size = getImageSize(image);
-  const cellSizePx = getCellSizePx(size, resolution);
-  const columnSpans = listTileSpans(size.width / cellSizePx);
-  return listTileSpans(size.height / cellSizePx).flatMap((rows) =>
-    columnSpans.map((columns) => ({ columns, rows, cellSizePx })),
-  );
+/** Covers `image` with about `resolution` x `resolution` square cells. */
+export function createPyramidLevel(image: SkImage, resolution: number): PyramidLevel {
+  const { width, height } = getImageSize(image);
+  const cellSize = Math.sqrt(width * height) / resolution;
+  const columnSpans = listTileSpans(width / cellSize);
+  return {
+    cellsToImage: [cellSize, 0, width / 2, 0, cellSize, height / 2, 0, 0, 1],
+    tiles: listTileSpans(height / cellSize).flatMap((rows) =>
+      columnSpans.map((columns) => ({ columns, rows })),
+    ),
+  };
+}
+
+/** Covers only the centre of `image`, with one tile whose cells are distorted by `tilt`. */
+export function createTiltedLevel(
+  image: SkImage,
+  resolution: number,
+  tilt: Homography,
+): PyramidLevel {
+  const { cellsToImage } = createPyramidLevel(image, resolution);
+  return {
+    cellsToImage: multiplyHomographies(cellsToImage, tilt),
+    tiles: listTileSpans(GRID_SIZE).map((span) => ({ columns: span, rows: span })),
+  };
 }
 
 export async function extractWordCells(
   runtime: RecognitionRuntime,
   image: SkImage,
-  { columns, rows, cellSizePx }: Tile,
+  cellsToImage: Homography,
+  { columns, rows }: Tile,
 ): Promise<WordCell[]> {
-  const tileToImage = mapUnitSquareTo({
-    x: image.width() / 2 + columns.origin * cellSizePx,
-    y: image.height() / 2 + rows.origin * cellSizePx,
-    width: GRID_SIZE * cellSizePx,
-    height: GRID_SIZE * cellSizePx,
-  });
+  const bounds = { x: columns.origin, y: rows.origin, width: GRID_SIZE, height: GRID_SIZE };
+  const tileToImage = multiplyHomographies(cellsToImage, mapUnitSquareTo(bounds));
   const descriptors = await computeDescriptors(runtime, image, tileToImage);
   const values = new Int32Array(await runtime.modelRunner.runModel('words', [descriptors]));
 

@@ -1,32 +1,45 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
-import { multiplyHomographies, type Homography } from './homography';
-import { fitHomography, listInliers, type Correspondence } from './homographyFit';
-import { getImageSize } from './imageRenderer';
+import { createScaling, multiplyHomographies, type Homography } from './homography';
+import { fitAffine, listInliers, type Correspondence } from './homographyFit';
 import { listTopIndices } from './ranking';
 import {
   getLocationColumn,
   getLocationRow,
-  MAP_SHIFT,
   RECORD_RESOLUTIONS,
+  RECORD_SHIFT,
   type RecognitionIndex,
+  type RecordScale,
 } from './recognitionIndex';
 import type { RecognitionRuntime } from './runtime';
-import { extractWordCells, getCellSizePx, listTiles } from './visualWords';
+import { createPyramidLevel, createTiltedLevel, extractWordCells } from './visualWords';
 import { addWordMatches, createWordMatches, type WordMatches } from './wordMatches';
 
-const SHORTLIST_LENGTH = 40;
-const VOTES_PER_LEVEL = 6;
+const SHORTLIST_LENGTH = 24;
+const VOTES_PER_SCALE = 4;
 const OFFSET_BIN_CELLS = 2;
 const BIN_ROW_STRIDE = 1024;
 const WINDOW_BIN_OFFSETS = [0, 1, BIN_ROW_STRIDE, BIN_ROW_STRIDE + 1];
 const INLIER_TOLERANCE_CELLS = 1.5;
-// Word matches are few and whole-cell, so their fit stays closer to a translation.
-const FIT_STIFFNESS = 30;
+// The cluster at this rank shows what chance achieves, which varies with the level and the pack.
+const CHANCE_RANK = 6;
+const CHANCE_WEIGHT_OFFSET = 4;
+
+/** One level of the photo's pyramid, and how to look it up. */
+export interface SearchLevel {
+  /** A level of resolution 24 has about 24 x 24 cells. */
+  resolution: number;
+  scales: RecordScale[];
+  /** How many words to try for each cell; more find more matches and cost more. */
+  probeCount: number;
+  /** Searches the centre of the photo for a canvas that this linear map distorts. */
+  tilt?: Homography;
+}
 
 /** A hypothesis that a record is in the photo, and where. */
 export interface Vote {
   recordIndex: number;
+  /** The weight of the matches that agree on the position, as a multiple of chance. */
   score: number;
   /** From offsets from the record's centre, in units of √(width × height), to photo pixels. */
   centeredRecordToPhoto: Homography;
@@ -39,25 +52,21 @@ interface WordCorrespondence extends Correspondence {
 }
 
 interface Cluster {
-  mapIndex: number;
-  score: number;
+  recordIndex: number;
+  weight: number;
   members: WordCorrespondence[];
   correspondences: WordCorrespondence[];
 }
 
-function getMapResolution(mapIndex: number): number {
-  return RECORD_RESOLUTIONS[mapIndex % RECORD_RESOLUTIONS.length]!;
-}
-
 function groupShortlistedMatches(matches: WordMatches): Map<number, WordCorrespondence[]> {
-  const shortlist = listTopIndices(matches.mapScores, SHORTLIST_LENGTH);
+  const shortlist = listTopIndices(matches.recordScores, SHORTLIST_LENGTH);
   const groups = new Map<number, WordCorrespondence[]>(shortlist.map((index) => [index, []]));
   const { locations, cells, weights } = matches;
+  const resolution = RECORD_RESOLUTIONS[matches.scale];
   for (let index = 0; index < locations.length; index++) {
     const location = locations[index]!;
-    const group = groups.get(location >> MAP_SHIFT);
+    const group = groups.get(location >> RECORD_SHIFT);
     if (!group) continue;
-    const resolution = getMapResolution(location >> MAP_SHIFT);
     const cell = cells[index]!;
     const column = getLocationColumn(location);
     const row = getLocationRow(location);
@@ -74,17 +83,17 @@ function groupShortlistedMatches(matches: WordMatches): Map<number, WordCorrespo
 }
 
 /** Finds the heaviest of the overlapping 2 x 2 windows of offset bins (a Hough transform). */
-function findCluster(mapIndex: number, correspondences: WordCorrespondence[]): Cluster {
-  const windowScores = new Map<number, number>();
+function findCluster(recordIndex: number, correspondences: WordCorrespondence[]): Cluster {
+  const windowWeights = new Map<number, number>();
   let bestWindow = 0;
-  let bestScore = 0;
+  let bestWeight = 0;
   for (const { bin, weight } of correspondences) {
     for (let index = 0; index < WINDOW_BIN_OFFSETS.length; index++) {
       const window = bin + WINDOW_BIN_OFFSETS[index]!;
-      const score = (windowScores.get(window) ?? 0) + weight;
-      windowScores.set(window, score);
-      if (score > bestScore) {
-        bestScore = score;
+      const windowWeight = (windowWeights.get(window) ?? 0) + weight;
+      windowWeights.set(window, windowWeight);
+      if (windowWeight > bestWeight) {
+        bestWeight = windowWeight;
         bestWindow = window;
       }
     }
@@ -92,42 +101,47 @@ function findCluster(mapIndex: number, correspondences: WordCorrespondence[]): C
   const members = correspondences.filter(({ bin }) =>
     WINDOW_BIN_OFFSETS.includes(bestWindow - bin),
   );
-  return { mapIndex, score: bestScore, members, correspondences };
+  return { recordIndex, weight: bestWeight, members, correspondences };
 }
 
-/** Grows the cluster to the matches that a homography explains, which a translation may not. */
-function createVote(cluster: Cluster, photo: SkImage, photoResolution: number): Vote {
-  const { mapIndex, members, correspondences } = cluster;
-  const resolution = getMapResolution(mapIndex);
-  const seedHomography = fitHomography(members, FIT_STIFFNESS);
-  const inliers = listInliers(correspondences, seedHomography, INLIER_TOLERANCE_CELLS / resolution);
-  const homography =
-    inliers.length >= members.length / 2 ? fitHomography(inliers, FIT_STIFFNESS) : seedHomography;
-
-  const { width, height } = getImageSize(photo);
-  const scale = resolution * getCellSizePx({ width, height }, photoResolution);
-  const levelToPhoto: Homography = [scale, 0, width / 2, 0, scale, height / 2, 0, 0, 1];
-  return {
-    recordIndex: Math.floor(mapIndex / RECORD_RESOLUTIONS.length),
-    score: cluster.score,
-    centeredRecordToPhoto: multiplyHomographies(levelToPhoto, homography),
-  };
+/** Returns the affine transform from record units to the cells of the photo's level. */
+function fitCluster({ members, correspondences }: Cluster, resolution: number): Homography {
+  // A second fit takes in the matches that a shear or a scale error moved out of the window.
+  const seed = fitAffine(members);
+  const inliers = listInliers(correspondences, seed, INLIER_TOLERANCE_CELLS / resolution);
+  const affine = inliers.length >= members.length / 2 ? fitAffine(inliers) : seed;
+  return multiplyHomographies(createScaling(resolution), affine);
 }
 
-/** Looks up one pyramid level of `photo` in the index and returns the best votes, the best first. */
+function listVotes(matches: WordMatches, cellsToPhoto: Homography): Vote[] {
+  const clusters = [...groupShortlistedMatches(matches)]
+    .map(([recordIndex, correspondences]) => findCluster(recordIndex, correspondences))
+    .sort((first, second) => second.weight - first.weight);
+  const chanceWeight = (clusters[CHANCE_RANK]?.weight ?? 0) + CHANCE_WEIGHT_OFFSET;
+  return clusters.slice(0, VOTES_PER_SCALE).map((cluster) => ({
+    recordIndex: cluster.recordIndex,
+    score: cluster.weight / chanceWeight,
+    centeredRecordToPhoto: multiplyHomographies(
+      cellsToPhoto,
+      fitCluster(cluster, RECORD_RESOLUTIONS[matches.scale]),
+    ),
+  }));
+}
+
+/** Looks up one pyramid level of `photo` in the index and returns its best votes. */
 export async function collectVotes(
   runtime: RecognitionRuntime,
   index: RecognitionIndex,
   photo: SkImage,
-  resolution: number,
+  { resolution, scales, probeCount, tilt }: SearchLevel,
 ): Promise<Vote[]> {
-  const matches = createWordMatches(index);
-  for (const tile of listTiles(photo, resolution)) {
-    addWordMatches(matches, index, await extractWordCells(runtime, photo, tile));
+  const { cellsToImage, tiles } = tilt
+    ? createTiltedLevel(photo, resolution, tilt)
+    : createPyramidLevel(photo, resolution);
+  const matchesByScale = scales.map((scale) => createWordMatches(index, scale));
+  for (const tile of tiles) {
+    const cells = await extractWordCells(runtime, photo, cellsToImage, tile);
+    for (const matches of matchesByScale) addWordMatches(matches, index, cells, probeCount);
   }
-  return [...groupShortlistedMatches(matches)]
-    .map(([mapIndex, correspondences]) => findCluster(mapIndex, correspondences))
-    .sort((first, second) => second.score - first.score)
-    .slice(0, VOTES_PER_LEVEL)
-    .map((cluster) => createVote(cluster, photo, resolution));
+  return matchesByScale.flatMap((matches) => listVotes(matches, cellsToImage));
 }

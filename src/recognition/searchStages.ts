@@ -1,0 +1,76 @@
+import type { Homography } from './homography';
+import type { SearchLevel } from './voting';
+
+interface SearchStage {
+  levels: SearchLevel[];
+  /** Weaker votes wait for a later stage, where a better vote may displace them. */
+  minVoteScore: number;
+  maxAttemptCount: number;
+  /** Skipped when an earlier stage found a work anywhere in the photo. */
+  isLastResort?: boolean;
+}
+
+function createRotation(degrees: number): Homography {
+  const cosine = Math.cos((degrees * Math.PI) / 180);
+  const sine = Math.sin((degrees * Math.PI) / 180);
+  return [cosine, -sine, 0, sine, cosine, 0, 0, 0, 1];
+}
+
+/** Distortions beyond what the descriptors tolerate. */
+const TILTS: Homography[] = [
+  // A canvas that hangs high, seen from either side.
+  [0.85, -0.1, 0, -0.35, 1.1, 0, 0, 0, 1],
+  [0.85, 0.1, 0, 0.35, 1.1, 0, 0, 0, 1],
+  // A camera held askew or sideways.
+  ...[-90, -40, -20, 20, 40, 90].map(createRotation),
+];
+
+/**
+ * Cheap and probable levels come first. A canvas that spans the share `s` of the photo matches the
+ * level whose resolution is the record's divided by `s`.
+ */
+export const SEARCH_STAGES: SearchStage[] = [
+  {
+    levels: [{ resolution: 24, scales: ['coarse', 'fine'], probeCount: 8 }],
+    minVoteScore: 1.6,
+    maxAttemptCount: 3,
+  },
+  {
+    levels: [
+      { resolution: 34, scales: ['coarse', 'fine'], probeCount: 6 },
+      { resolution: 17, scales: ['coarse', 'fine'], probeCount: 8 },
+    ],
+    minVoteScore: 1.6,
+    maxAttemptCount: 3,
+  },
+  {
+    levels: [
+      { resolution: 12, scales: ['coarse', 'fine'], probeCount: 16 },
+      { resolution: 8.5, scales: ['fine'], probeCount: 16 },
+      { resolution: 6, scales: ['fine'], probeCount: 16 },
+    ],
+    minVoteScore: 1.3,
+    maxAttemptCount: 3,
+  },
+  {
+    levels: [{ resolution: 48, scales: ['coarse', 'fine'], probeCount: 4 }],
+    minVoteScore: 1.3,
+    maxAttemptCount: 3,
+  },
+  {
+    levels: [
+      { resolution: 68, scales: ['coarse'], probeCount: 6 },
+      { resolution: 96, scales: ['coarse'], probeCount: 4 },
+    ],
+    minVoteScore: 1.3,
+    maxAttemptCount: 3,
+  },
+  {
+    levels: TILTS.flatMap((tilt) =>
+      [24, 34, 48].map((resolution) => ({ resolution, scales: ['coarse'], probeCount: 4, tilt })),
+    ),
+    minVoteScore: 0.8,
+    maxAttemptCount: 5,
+    isLastResort: true,
+  },
+];
