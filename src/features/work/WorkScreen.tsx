@@ -22,7 +22,7 @@ import { Header } from '../../ui/Header';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
-import { spacing, typography } from '../../ui/tokens';
+import { spacing } from '../../ui/tokens';
 import { FindList } from './FindList';
 import { RecordDetails, type DisplayedRecord } from './RecordDetails';
 import { WorkImage } from './WorkImage';
@@ -66,11 +66,7 @@ function WorkCaption({ title, record }: { title: string; record: DisplayedRecord
   const byline = joinDetails([record.artist, record.date]);
   return (
     <View style={styles.caption}>
-      <Text
-        role="heading"
-        variant="workTitle"
-        style={title.length > LONG_TITLE_LENGTH && styles.longTitle}
-      >
+      <Text role="heading" variant={title.length > LONG_TITLE_LENGTH ? 'workHeading' : 'workTitle'}>
         {isolateText(title)}
       </Text>
       {byline !== '' && <Text>{byline}</Text>}
@@ -124,7 +120,4 @@ export function WorkScreen({ route }: ScreenProps<'Work'>): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  caption: { gap: spacing.xs },
-  longTitle: { fontSize: typography.heading.fontSize, lineHeight: typography.heading.lineHeight },
-});
+const styles = StyleSheet.create({ caption: { gap: spacing.xs } });
