@@ -19,7 +19,7 @@ import { cacheImages, writeRecordFiles } from './writeRecordFiles';
 
 const SAMPLE_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'data/sample');
 const DEFAULT_CACHE_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'data/cache/pack');
-const BUILDER_SOURCE_PATHS = ['tools/pack', 'src/pack/map', 'src/pack/searchText.ts'];
+const BUILDER_SOURCE_PATHS = ['tools/pack', 'src/domain', 'src/pack/map', 'src/pack/searchText.ts'];
 
 interface BuildOptions {
   exportsDirectory: string;
@@ -85,6 +85,9 @@ export async function buildPack(options: BuildOptions): Promise<BuildResult> {
 
   mkdirSync(outputDirectory, { recursive: true });
   const stagingDirectory = mkdtempSync(path.join(outputDirectory, '.staging-'));
+  const removeStaging = (): void => rmSync(stagingDirectory, { recursive: true, force: true });
+  // An interrupted command exits without running the `finally` block.
+  process.once('exit', removeStaging);
   const workers = createWorkerPool();
   const reuseFile = (name: string): void =>
     copyFileSync(path.join(outputDirectory, name), path.join(stagingDirectory, name));
@@ -113,6 +116,7 @@ export async function buildPack(options: BuildOptions): Promise<BuildResult> {
     return { manifest, wasUpToDate: false, warnings };
   } finally {
     await workers.close();
-    rmSync(stagingDirectory, { recursive: true, force: true });
+    process.off('exit', removeStaging);
+    removeStaging();
   }
 }

@@ -47,6 +47,9 @@ async function main(): Promise<void> {
   );
 }
 
+// The default handler skips the `exit` listeners that remove a partial build.
+process.once('SIGINT', () => process.exit(130));
+
 main().catch((error: Error) => {
   console.error(error.message);
   if (error instanceof ExportError) {
