@@ -25,9 +25,9 @@ export type WallIndex = (typeof WALL_INDEXES)[number];
 /** Saturation is a percentage. Old paintings are mostly muted, so it is raised to a minimum. */
 const MIN_SATURATION = 24;
 const MAX_SATURATION = 46;
-const MIN_HUE_DISTANCE = 50;
+const MIN_HUE_DISTANCE = 70;
 /** Dark yellows and oranges read as mud, so they rank below a less frequent colour. */
-const MUDDY_HUES = { min: 22, max: 75, weight: 0.2 };
+const MUDDY_HUES = { min: 15, max: 75, weight: 0.2 };
 const DEFAULT_COLOR: HslColor = { h: 8, s: 40, l: 30 };
 
 /** Finds the lightness at which a hue has a given luminance (0 to 1), which fixes its contrast. */
