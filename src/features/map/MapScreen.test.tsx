@@ -33,10 +33,10 @@ async function searchFor(text: string): Promise<void> {
 it('lists museums by distance from the user', async () => {
   await renderApp(scenarios['map-city']);
   await screen.findByRole('button', { name: 'Nearby' });
-  const rows = await screen.findAllByRole('button', { name: /\d k?m$/ });
+  const rows = await screen.findAllByRole('button', { name: /\d k?m,/ });
   expect(rows.slice(0, 2).map((row) => row.props.accessibilityLabel)).toEqual([
-    'Metropolitan Museum of Art, New York City, Checklist, 3 works, 410 m',
-    'The Frick Collection, New York City, 1 work, 630 m',
+    'Metropolitan Museum of Art, 410 m, New York City, Checklist, 3 works',
+    'The Frick Collection, 630 m, New York City, 1 work',
   ]);
 });
 
@@ -46,7 +46,7 @@ it('shows distances in the units of the region', async () => {
     context.services.location.fix = MET_LOCATION;
     return openRegion(context, MET_LOCATION, 15);
   });
-  expect(await screen.findByRole('button', { name: /^The Frick.*0\.6 mi$/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /^The Frick.*0\.6 mi,/ })).toBeOnTheScreen();
 });
 
 it('opens a museum from its pin', async () => {
@@ -140,7 +140,7 @@ it('moves to a city from a search', async () => {
   await renderApp(scenarios['map-world']);
   await searchFor('madrid');
   await pressButton(/^Madrid, \d museums/);
-  expect(await screen.findByRole('button', { name: /^Museo del Prado.* k?m$/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /^Museo del Prado.* k?m,/ })).toBeOnTheScreen();
 });
 
 it('draws markers without a basemap', async () => {

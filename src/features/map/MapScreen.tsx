@@ -30,7 +30,7 @@ import type { Size } from './viewport';
 
 const CITY_ZOOM = 12.5;
 const MUSEUM_ZOOM = 16;
-const COLLAPSED_SHEET_RATIO = 0.25;
+const COLLAPSED_SHEET_RATIO = 0.27;
 
 export function MapScreen(): ReactElement {
   const { t } = useLingui();

@@ -33,10 +33,10 @@ export function PlaceRow(props: PlaceRowProps): ReactElement {
   const { glyph, glyphColor = 'textSecondary', name, details, distance, onPress } = props;
   const { colors } = useTheme();
   const isLargeText = useIsLargeText();
-  const subtitle = joinDetails(isLargeText ? [...details, distance] : details);
+  const subtitle = joinDetails(isLargeText ? [distance, ...details] : details);
   return (
     <Touchable
-      label={[name, ...details, distance].filter(Boolean).join(', ')}
+      label={[name, distance, ...details].filter(Boolean).join(', ')}
       onPress={onPress}
       style={styles.row}
     >
@@ -44,20 +44,22 @@ export function PlaceRow(props: PlaceRowProps): ReactElement {
         <Icon glyph={glyph} color={glyphColor} size={20} />
       </View>
       <View style={styles.texts}>
-        <Text variant="workHeading" style={styles.name}>
-          {name}
-        </Text>
+        <View style={styles.titleRow}>
+          <Text variant="workHeading" style={styles.name}>
+            {name}
+          </Text>
+          {distance && !isLargeText && (
+            <Text variant="caption" color="textSecondary">
+              {distance}
+            </Text>
+          )}
+        </View>
         {subtitle !== '' && (
           <Text variant="caption" color="textSecondary">
             {subtitle}
           </Text>
         )}
       </View>
-      {distance && !isLargeText && (
-        <Text variant="caption" color="textSecondary">
-          {distance}
-        </Text>
-      )}
     </Touchable>
   );
 }
@@ -109,5 +111,6 @@ const styles = StyleSheet.create({
   },
   emblem: { padding: spacing.sm + 2, borderRadius: radii.pill },
   texts: { flex: 1 },
-  name: { fontFamily: fontFamilies.heading },
+  titleRow: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.md },
+  name: { flex: 1, fontFamily: fontFamilies.heading },
 });

@@ -74,7 +74,7 @@ export const NearbySheet = memo(function NearbySheet(props: NearbySheetProps): R
       <SheetHeader title={titles[list?.origin ?? 'user']} isExpanded={isExpanded} />
       <BottomSheetFlatList<NearbyList['museums'][number]>
         testID="map-nearby-list"
-        style={styles.list}
+        contentContainerStyle={styles.list}
         data={list?.museums}
         keyExtractor={({ id }) => id}
         initialNumToRender={INITIAL_ROW_COUNT}

@@ -74,7 +74,7 @@ export function MuseumVisitorDetails({ museum }: { museum: Museum }): ReactEleme
           <DetailRow glyph={MapPin}>
             {locality ? <Text selectable>{locality}</Text> : null}
             <Text selectable variant={locality ? 'caption' : 'body'} color="textSecondary">
-              {formatCoordinates(museum)}
+              {isolateText(formatCoordinates(museum))}
             </Text>
           </DetailRow>
         </Card>
