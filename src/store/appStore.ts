@@ -1,8 +1,8 @@
-import type { Indexes } from 'tinybase/indexes';
-import type { Store } from 'tinybase/store';
+import { createStore, type Store } from 'tinybase/store';
 
 import type { PhotoStorage, RowChange, UserStorage } from '../services/userStorage';
-import { createCells, createTinybase, JSON_CELL_ID, type IndexId } from './schema';
+import type { RowIndex } from './rowIndex';
+import { createIndexes, JSON_CELL_ID, parseFields, type StoreIndexes } from './schema';
 import { StoreError } from './storeErrors';
 import { SETTING_ROW_ID, type Setting, type Table } from './table';
 
@@ -18,16 +18,16 @@ export interface WriteBatch {
  * before it becomes visible, so memory never holds data that a restart would lose.
  */
 export class AppStore {
-  readonly tinybase: Store;
+  readonly tinybase: Store = createStore();
+  readonly indexes: StoreIndexes = createIndexes();
   readonly photos: PhotoStorage;
-  private readonly indexes: Indexes;
+  private readonly indexesByTableId = new Map<string, Record<string, RowIndex>>(
+    Object.entries(this.indexes),
+  );
   private readonly revisions = new Map<string, number>();
   private lastCommit: Promise<unknown> = Promise.resolve();
 
   constructor(private readonly storage: UserStorage) {
-    const { tinybase, indexes } = createTinybase();
-    this.tinybase = tinybase;
-    this.indexes = indexes;
     this.photos = storage;
   }
 
@@ -43,14 +43,6 @@ export class AppStore {
 
   listRowIds(table: Table<unknown>): string[] {
     return this.tinybase.getRowIds(table.id);
-  }
-
-  listIndexedRowIds(indexId: IndexId, key: string): string[] {
-    return this.indexes.getSliceRowIds(indexId, key);
-  }
-
-  listIndexKeys(indexId: IndexId): string[] {
-    return this.indexes.getSliceIds(indexId);
   }
 
   getSetting<Value>(setting: Setting<Value>): Value {
@@ -83,10 +75,16 @@ export class AppStore {
     this.tinybase.transaction(() => {
       for (const { tableId, rowId, json } of changes) {
         this.revisions.set(tableId, (this.revisions.get(tableId) ?? 0) + 1);
+        this.updateIndexes(tableId, rowId, json === null ? {} : parseFields(json));
         if (json === null) this.tinybase.delRow(tableId, rowId);
-        else this.tinybase.setRow(tableId, rowId, createCells({ tableId, rowId, json }));
+        else this.tinybase.setCell(tableId, rowId, JSON_CELL_ID, json);
       }
     });
+  }
+
+  private updateIndexes(tableId: string, rowId: string, fields: Record<string, unknown>): void {
+    const tableIndexes = this.indexesByTableId.get(tableId) ?? {};
+    for (const field in tableIndexes) tableIndexes[field]?.setKey(rowId, fields[field]);
   }
 
   private async runCommit<Result>(write: (batch: WriteBatch) => Result): Promise<Result> {

@@ -3,6 +3,7 @@ import { useCallback } from 'react';
 import type { Find } from '../domain/collection';
 import type { AppStore } from './appStore';
 import { findsTable, listFindsOfRecord, scansTable } from './finds';
+import type { RowIndex } from './rowIndex';
 import { useStoreQuery } from './storeHooks';
 
 export interface CollectionTotals {
@@ -26,41 +27,36 @@ const FIND_TABLES = [findsTable];
 const SCAN_TABLES = [scansTable];
 const COLLECTION_TABLES = [findsTable, scansTable];
 
-function sortIdsNewestFirst(
-  store: AppStore,
-  tableId: string,
-  rowIds: readonly string[],
-  timeCellId: string,
-): string[] {
+function sortIdsNewestFirst(rowIds: readonly string[], timeIndex: RowIndex): string[] {
   return rowIds
-    .map((id) => ({ id, time: Number(store.tinybase.getCell(tableId, id, timeCellId)) }))
+    .map((id) => ({ id, time: Number(timeIndex.getKey(id)) }))
     .sort((first, second) => second.time - first.time || (first.id < second.id ? -1 : 1))
     .map(({ id }) => id);
 }
 
 function sortFindIds(store: AppStore, findIds: readonly string[]): string[] {
-  return sortIdsNewestFirst(store, findsTable.id, findIds, 'addedAt');
+  return sortIdsNewestFirst(findIds, store.indexes.finds.addedAt);
 }
 
 export function getCollectionTotals(store: AppStore): CollectionTotals {
   return {
-    workCount: store.listIndexKeys('findsByRecord').length,
+    workCount: store.indexes.finds.recordId.listKeys().length,
     findCount: store.tinybase.getRowCount(findsTable.id),
-    museumCount: store.listIndexKeys('findsByMuseum').length,
+    museumCount: store.indexes.finds.museumId.listKeys().length,
     scanCount: store.tinybase.getRowCount(scansTable.id),
   };
 }
 
 /** Museums with at least one find, the most recently active first. */
 export function listCollectedMuseums(store: AppStore): CollectedMuseum[] {
-  const museums = store.listIndexKeys('findsByMuseum').map((museumId) => {
-    const findIds = sortFindIds(store, store.listIndexedRowIds('findsByMuseum', museumId));
+  const museums = store.indexes.finds.museumId.listKeys().map((museumId) => {
+    const findIds = sortFindIds(store, store.indexes.finds.museumId.listRowIds(museumId));
     const [newestFind] = store.listRows(findsTable, findIds.slice(0, 1));
     return {
       museumId,
       museumName: newestFind?.museumName ?? '',
       lastActivityAt: newestFind?.addedAt ?? 0,
-      recordIds: findIds.map((id) => String(store.tinybase.getCell(findsTable.id, id, 'recordId'))),
+      recordIds: findIds.map((id) => String(store.indexes.finds.recordId.getKey(id))),
     };
   });
   return museums.sort((first, second) => second.lastActivityAt - first.lastActivityAt);
@@ -68,12 +64,12 @@ export function listCollectedMuseums(store: AppStore): CollectedMuseum[] {
 
 /** Newest first. A list row reads its own scan with `useScan`. */
 export function listHistoryScanIds(store: AppStore): string[] {
-  return sortIdsNewestFirst(store, scansTable.id, store.listRowIds(scansTable), 'savedAt');
+  return sortIdsNewestFirst(store.listRowIds(scansTable), store.indexes.scans.savedAt);
 }
 
 /** The finds at one museum, newest first. */
 export function listAlbumFinds(store: AppStore, museumId: string): Find[] {
-  const findIds = store.listIndexedRowIds('findsByMuseum', museumId);
+  const findIds = store.indexes.finds.museumId.listRowIds(museumId);
   return store.listRows(findsTable, sortFindIds(store, findIds));
 }
 
@@ -84,7 +80,7 @@ export function listRecentFinds(store: AppStore, limit: number): Find[] {
 }
 
 function getFoundRecordIds(store: AppStore): ReadonlySet<string> {
-  return new Set(store.listIndexKeys('findsByRecord'));
+  return new Set(store.indexes.finds.recordId.listKeys());
 }
 
 export function useCollectionTotals(): CollectionTotals {

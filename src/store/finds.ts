@@ -17,7 +17,7 @@ export function getFind(store: AppStore, findId: string): Find | null {
 }
 
 export function listFindsOfRecord(store: AppStore, recordId: string): Find[] {
-  return store.listRows(findsTable, store.listIndexedRowIds('findsByRecord', recordId));
+  return store.listRows(findsTable, store.indexes.finds.recordId.listRowIds(recordId));
 }
 
 export function getFindAtMuseum(
@@ -30,7 +30,7 @@ export function getFindAtMuseum(
 
 /** The scan that created the find, and its repeats. */
 export function listScansOfFind(store: AppStore, findId: string): Scan[] {
-  return store.listRows(scansTable, store.listIndexedRowIds('scansByFind', findId));
+  return store.listRows(scansTable, store.indexes.scans.findId.listRowIds(findId));
 }
 
 export function useScan(scanId: string | null | undefined): Scan | null {

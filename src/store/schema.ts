@@ -1,7 +1,4 @@
-import { createIndexes, type Indexes } from 'tinybase/indexes';
-import { createStore, type Row, type Store } from 'tinybase/store';
-
-import type { StoredRow } from '../services/userStorage';
+import { RowIndex } from './rowIndex';
 
 /**
  * A row is one JSON cell because tinybase has a cost per cell, and because it drops string cells
@@ -9,42 +6,27 @@ import type { StoredRow } from '../services/userStorage';
  */
 export const JSON_CELL_ID = 'json';
 
-/** Fields that are also copied to cells, so that indexes and list queries parse no JSON. */
-const KEY_FIELDS: Record<string, readonly string[]> = {
-  scans: ['savedAt', 'findId'],
-  finds: ['addedAt', 'recordId', 'museumId'],
-};
+/**
+ * Indexed fields by table id, so that list queries parse no JSON. tinybase's own indexes need a
+ * cell per field, which makes opening a large store several times slower on Hermes.
+ */
+export interface StoreIndexes {
+  scans: Record<'savedAt' | 'findId', RowIndex>;
+  finds: Record<'addedAt' | 'recordId' | 'museumId', RowIndex>;
+}
 
-const INDEX_DEFINITIONS = {
-  scansByFind: { tableId: 'scans', cellId: 'findId' },
-  findsByRecord: { tableId: 'finds', cellId: 'recordId' },
-  findsByMuseum: { tableId: 'finds', cellId: 'museumId' },
-} as const;
-
-export type IndexId = keyof typeof INDEX_DEFINITIONS;
-
-export function createTinybase(): { tinybase: Store; indexes: Indexes } {
-  const tinybase = createStore();
-  const indexes = createIndexes(tinybase);
-  for (const [indexId, { tableId, cellId }] of Object.entries(INDEX_DEFINITIONS)) {
-    indexes.setIndexDefinition(indexId, tableId, (getCell) => {
-      const key = getCell(cellId);
-      return typeof key === 'string' ? [key] : [];
-    });
-  }
-  return { tinybase, indexes };
+export function createIndexes(): StoreIndexes {
+  return {
+    scans: { savedAt: new RowIndex(), findId: new RowIndex() },
+    finds: { addedAt: new RowIndex(), recordId: new RowIndex(), museumId: new RowIndex() },
+  };
 }
 
 /** Throws when `json` is not a JSON object. */
-export function createCells({ tableId, rowId, json }: StoredRow): Row {
+export function parseFields(json: string): Record<string, unknown> {
   const fields: unknown = JSON.parse(json);
   if (typeof fields !== 'object' || fields === null) {
-    throw new TypeError(`Row ${tableId}/${rowId} is not a JSON object`);
+    throw new TypeError(`Row json of type ${typeof fields} is not an object`);
   }
-  const cells: Row = { [JSON_CELL_ID]: json };
-  for (const field of KEY_FIELDS[tableId] ?? []) {
-    const value = (fields as Row)[field] ?? null;
-    if (value !== null) cells[field] = value;
-  }
-  return cells;
+  return fields as Record<string, unknown>;
 }
