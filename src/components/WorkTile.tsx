@@ -12,6 +12,7 @@ import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { radii, spacing } from '../ui/tokens';
 import { Touchable } from '../ui/Touchable';
+import { useIsCompact } from '../ui/useIsCompact';
 import { useIsLargeText } from '../ui/useIsLargeText';
 import { RecordImage } from './RecordImage';
 
@@ -25,7 +26,7 @@ export const TILE_ROW_STYLE: ViewStyle = {
 };
 
 export function useTileColumnCount(): number {
-  return useIsLargeText() ? 2 : 3;
+  return useIsCompact() ? 2 : 3;
 }
 
 interface WorkTileProps {

@@ -17,6 +17,7 @@ import { Text } from '../../ui/Text';
 import { SearchField } from '../../ui/TextField';
 import { spacing } from '../../ui/tokens';
 import { useAnnouncement } from '../../ui/useAnnouncement';
+import { useIsCompact } from '../../ui/useIsCompact';
 import { CatalogueRow } from './CatalogueRow';
 import { useCatalogueSearch } from './useCatalogueSearch';
 
@@ -44,6 +45,8 @@ function NoResults(): ReactElement {
 
 export function CatalogueScreen(): ReactElement {
   const { t } = useLingui();
+  const isCompact = useIsCompact();
+  const searchLabel = t`Title, artist or accession number`;
   const listRef = useRef<FlatList<ArtRecord>>(null);
   const [text, setText] = useState('');
   const searchText = useDeferredValue(text.trim());
@@ -61,8 +64,15 @@ export function CatalogueScreen(): ReactElement {
   return (
     <Screen header={<Header title={t`Catalogue`} />} isScrollable={false}>
       <View style={[listStyles.content, styles.searchBar]}>
+        {/* A placeholder cannot wrap, so a compact layout shows the label above the field. */}
+        {isCompact && (
+          <Text aria-hidden variant="caption" color="textSecondary">
+            {searchLabel}
+          </Text>
+        )}
         <SearchField
-          label={t`Title, artist or accession number`}
+          label={searchLabel}
+          placeholder={isCompact ? '' : searchLabel}
           testID="catalogue-search"
           value={text}
           onChangeText={setText}
@@ -91,6 +101,6 @@ export function CatalogueScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  searchBar: { flexGrow: 0, paddingBottom: spacing.sm },
+  searchBar: { flexGrow: 0, gap: spacing.xs, paddingBottom: spacing.sm },
   count: { marginTop: spacing.md },
 });

@@ -50,10 +50,10 @@ export function MuseumCard({ museum, progress }: MuseumCardProps): ReactElement 
   const tierName = progress?.tier && t(TIER_NAMES[progress.tier]);
   const labelParts = [
     name,
-    tierName,
-    progressText?.countText,
-    progressText?.goalText,
     activityText,
+    tierName,
+    progressText?.goalText,
+    progressText?.countText,
   ];
 
   return (
