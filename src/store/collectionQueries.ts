@@ -27,11 +27,17 @@ const FIND_TABLES = [findsTable];
 const SCAN_TABLES = [scansTable];
 const COLLECTION_TABLES = [findsTable, scansTable];
 
+/** Sorts the times in a typed array, because a comparator call is slow on Hermes. */
 function sortIdsNewestFirst(rowIds: readonly string[], timeIndex: RowIndex): string[] {
-  return rowIds
-    .map((id) => ({ id, time: Number(timeIndex.getKey(id)) }))
-    .sort((first, second) => second.time - first.time || (first.id < second.id ? -1 : 1))
-    .map(({ id }) => id);
+  const idsByTime = new Map<number, string[]>();
+  for (const rowId of rowIds) {
+    const time = Number(timeIndex.getKey(rowId));
+    const ids = idsByTime.get(time);
+    if (ids) ids.push(rowId);
+    else idsByTime.set(time, [rowId]);
+  }
+  const times = Array.from(Float64Array.from(idsByTime.keys()).sort());
+  return times.flatMap((time) => idsByTime.get(time) ?? []).reverse();
 }
 
 function sortFindIds(store: AppStore, findIds: readonly string[]): string[] {
