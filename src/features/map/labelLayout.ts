@@ -2,6 +2,7 @@ import { getMuseumName } from '../../domain/catalogue';
 import { getWorldScale } from '../../domain/mercator';
 import type { Point } from '../../domain/types';
 import type { MapCity } from '../../pack/map/cities';
+import { type Box, BoxIndex } from './BoxIndex';
 import type { Marker } from './markerModel';
 import { MIN_CITY_ZOOM } from './viewport';
 
@@ -38,20 +39,6 @@ interface LayoutInput {
   textScale: number;
 }
 
-interface Box {
-  x: number;
-  y: number;
-  halfWidth: number;
-  halfHeight: number;
-}
-
-function intersects(a: Box, b: Box): boolean {
-  return (
-    Math.abs(a.x - b.x) < a.halfWidth + b.halfWidth &&
-    Math.abs(a.y - b.y) < a.halfHeight + b.halfHeight
-  );
-}
-
 /** Native text cannot be measured before it is drawn. */
 function estimateTextWidth(text: string): number {
   const isWide = text.charCodeAt(text.length >> 1) >= FIRST_WIDE_CHARACTER_CODE;
@@ -69,12 +56,18 @@ export function layOutLabels(input: LayoutInput): MapLabel[] {
   const scale = getWorldScale(zoom);
   const labels: MapLabel[] = [];
   const labelledMarkers = new Set<Marker>();
-  const occupiedBoxes: Box[] = markers.map(({ x, y, diameter }) => ({
-    x: x * scale,
-    y: y * scale,
-    halfWidth: diameter / 2,
-    halfHeight: diameter / 2,
-  }));
+  const occupiedBoxes = new BoxIndex<Box & { marker?: Marker }>();
+  for (const marker of markers) {
+    const radius = marker.diameter / 2;
+    const { x, y } = marker;
+    occupiedBoxes.add({
+      x: x * scale,
+      y: y * scale,
+      halfWidth: radius,
+      halfHeight: radius,
+      marker,
+    });
+  }
 
   function placeLabel(label: Omit<MapLabel, 'offsetY'>, offsets: number[]): void {
     const textWidth = estimateTextWidth(label.text);
@@ -84,8 +77,8 @@ export function layOutLabels(input: LayoutInput): MapLabel[] {
     for (const offsetY of offsets) {
       const y = label.y * scale + offsetY + Math.sign(offsetY) * halfHeight;
       const box = { x: label.x * scale, y, halfWidth, halfHeight };
-      if (occupiedBoxes.some((occupied) => intersects(box, occupied))) continue;
-      occupiedBoxes.push(box);
+      if (occupiedBoxes.findOverlap(box)) continue;
+      occupiedBoxes.add(box);
       labels.push({ ...label, offsetY });
       return;
     }
@@ -100,10 +93,12 @@ export function layOutLabels(input: LayoutInput): MapLabel[] {
   }
 
   function labelCity(city: MapCity): void {
-    const marker = markers.find(({ x, y, diameter }) => {
-      const reach = (diameter / 2 + CITY_SNAP_DISTANCE) / scale;
-      return Math.abs(x - city.x) < reach && Math.abs(y - city.y) < reach;
-    });
+    const marker = occupiedBoxes.findOverlap({
+      x: city.x * scale,
+      y: city.y * scale,
+      halfWidth: CITY_SNAP_DISTANCE,
+      halfHeight: CITY_SNAP_DISTANCE,
+    })?.marker;
     if (marker && labelledMarkers.has(marker)) return;
     const { x, y } = marker ?? city;
     const key = `city-${city.id}/${Math.floor(city.x)}`;

@@ -41,7 +41,7 @@ export function selectMembers(marker: MapMarker, sortedMuseums: MapMuseum[]): Ma
 }
 
 /** Reduces each marker to its members among `sortedMuseums`, so a filter needs no new clustering. */
-export function filterMarkers(markers: MapMarker[], sortedMuseums: MapMuseum[]): MapMarker[] {
+function filterMarkers(markers: MapMarker[], sortedMuseums: MapMuseum[]): MapMarker[] {
   return markers.flatMap((marker) => {
     const members = selectMembers(marker, sortedMuseums);
     if (members.length === 0) return [];

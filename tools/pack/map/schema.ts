@@ -25,6 +25,13 @@ CREATE TABLE map_markers (
   y INTEGER NOT NULL,
   PRIMARY KEY (min_zoom, tile_x, tile_y, first_leaf_index)
 ) WITHOUT ROWID;
+CREATE TABLE map_bucket_groups (
+  first_bucket_id INTEGER PRIMARY KEY,
+  last_bucket_id INTEGER NOT NULL,
+  min_x INTEGER NOT NULL, max_x INTEGER NOT NULL,
+  min_y INTEGER NOT NULL, max_y INTEGER NOT NULL,
+  min_z INTEGER NOT NULL, max_z INTEGER NOT NULL
+);
 CREATE TABLE map_buckets (
   bucket_id INTEGER PRIMARY KEY,
   min_x INTEGER NOT NULL, max_x INTEGER NOT NULL,

@@ -1,7 +1,8 @@
 import type { SpherePoint } from '../../../src/pack/map/mapFormat';
 
 /** A split bucket keeps at least half of this, which exceeds the app's largest nearest query. */
-const MIN_BUCKET_CAPACITY = 128;
+const BUCKET_CAPACITY = 128;
+const GROUP_CAPACITY = 64 * BUCKET_CAPACITY;
 const AXES = [0, 1, 2] as const;
 
 export interface BucketPoint {
@@ -12,6 +13,11 @@ export interface BucketPoint {
 export interface Bucket {
   ranges: [min: number, max: number][];
   points: BucketPoint[];
+}
+
+export interface BucketGroup {
+  ranges: Bucket['ranges'];
+  buckets: Bucket[];
 }
 
 function getRange(points: BucketPoint[], axis: 0 | 1 | 2): [number, number] {
@@ -36,11 +42,11 @@ function splitBucket(points: BucketPoint[], capacity: number): Bucket[] {
   );
 }
 
-/**
- * The leaves of a k-d tree. A nearest query reads every bucket's box and a few buckets' points, so
- * a capacity near the square root of the point count minimizes its cost.
- */
-export function buildBuckets(points: BucketPoint[]): Bucket[] {
+/** Two levels of a k-d tree: groups of up to 64 buckets, and buckets of up to 128 points. */
+export function buildBucketGroups(points: BucketPoint[]): BucketGroup[] {
   if (points.length === 0) return [];
-  return splitBucket(points, Math.max(MIN_BUCKET_CAPACITY, Math.sqrt(points.length)));
+  return splitBucket(points, GROUP_CAPACITY).map((group) => ({
+    ranges: group.ranges,
+    buckets: splitBucket(group.points, BUCKET_CAPACITY),
+  }));
 }

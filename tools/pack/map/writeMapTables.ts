@@ -14,7 +14,7 @@ import { buildBasemapTiles } from './basemapTiles';
 import { assignCities, type City, loadCities, selectCities } from './cities';
 import { buildClusterTree, type ClusterNode } from './clusterTree';
 import { MAP_INDEXES, MAP_SCHEMA } from './schema';
-import { buildBuckets } from './spatialBuckets';
+import { buildBucketGroups } from './spatialBuckets';
 
 /** A smaller city is found by its own search result; indexing it with each museum costs megabytes. */
 const MIN_SEARCHABLE_CITY_POPULATION = 100_000;
@@ -44,13 +44,21 @@ function writeMarkers(database: Database, nodes: ClusterNode[]): void {
 }
 
 function writeBuckets(database: Database, museums: Museum[]): void {
-  const buckets = buildBuckets(
+  const groups = buildBucketGroups(
     museums.map((museum, museumIndex) => ({ museumIndex, position: projectToSphere(museum) })),
   );
+  let bucketCount = 0;
+  const groupRows = groups.map((group) => {
+    const firstBucketId = bucketCount;
+    bucketCount += group.buckets.length;
+    return [firstBucketId, bucketCount - 1, ...group.ranges.flat()];
+  });
+  const buckets = groups.flatMap((group) => group.buckets);
   const bucketRows = buckets.map(({ ranges }, bucketId) => [bucketId, ...ranges.flat()]);
   const pointRows = buckets.flatMap(({ points }, bucketId) =>
     points.map(({ museumIndex, position }) => [bucketId, museumIndex, ...position]),
   );
+  writeRows(database, 'map_bucket_groups', groupRows);
   writeRows(database, 'map_buckets', bucketRows);
   writeRows(database, 'map_bucket_points', pointRows);
 }
