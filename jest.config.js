@@ -49,6 +49,10 @@ module.exports = {
       displayName: 'app',
       preset: 'jest-expo',
       testMatch: ['**/*.test.ts?(x)', `!**/${NODE_TESTS}`],
+      // Metro uses this source too. The CommonJS build captures all of react-native in a worklet.
+      moduleNameMapper: {
+        '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src/index.ts',
+      },
       resolver: 'react-native-worklets/jest/resolver.js',
       transform: { '\\.mjs$': expoPreset.transform['\\.[jt]sx?$'] },
       setupFiles: [
