@@ -13,7 +13,7 @@ import { Text } from '../../ui/Text';
 import { fontFamilies, radii, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { useTheme } from '../../ui/useTheme';
-import { FLOATING_SHADOW, useMapColors } from './mapColors';
+import { FLOATING_SHADOW } from './mapColors';
 import { ScaleBar } from './ScaleBar';
 import type { MapCamera } from './useMapCamera';
 
@@ -27,7 +27,6 @@ export function MapControls({ camera, isLocating, onLocatePress }: MapControlsPr
   const { t } = useLingui();
   const styles = useStyles();
   const { colors } = useTheme();
-  const { land } = useMapColors();
 
   function changeZoom(zoomChange: number): void {
     const position = camera.getPosition();
@@ -36,7 +35,7 @@ export function MapControls({ camera, isLocating, onLocatePress }: MapControlsPr
 
   return (
     <View style={styles.controls}>
-      <View style={[styles.legend, { backgroundColor: land }]}>
+      <View style={styles.legend}>
         <ScaleBar camera={camera} />
         <Text variant="barLabel" color="textSecondary" style={styles.attribution}>
           {t`© OpenStreetMap contributors`}
@@ -77,12 +76,17 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   legend: {
     flexShrink: 1,
-    paddingHorizontal: spacing.sm,
-    paddingVertical: 2,
-    borderRadius: radii.image,
+    alignItems: 'flex-start',
+    gap: spacing.xs,
     pointerEvents: 'none',
   },
-  attribution: { fontFamily: fontFamilies.body },
+  attribution: {
+    fontFamily: fontFamilies.body,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 2,
+    borderRadius: radii.control,
+    backgroundColor: colors.surface,
+  },
   buttons: { gap: spacing.sm, pointerEvents: 'box-none' },
   floating: {
     borderRadius: radii.pill,

@@ -88,7 +88,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     columnGap: spacing.sm,
     pointerEvents: 'box-none',
   },
-  chipTarget: { justifyContent: 'center' },
+  chipTarget: { justifyContent: 'center', paddingVertical: spacing.xs + 2 },
   chip: { gap: spacing.xs + 2, paddingHorizontal: spacing.md, paddingVertical: spacing.xs + 2 },
   checkedChip: { backgroundColor: colors.text, borderColor: colors.text },
 }));

@@ -13,7 +13,7 @@ import { useDistanceFormatter } from '../../hooks/useDistanceFormatter';
 import { useServices } from '../../services/services';
 import { createThemedStyles } from '../../ui/createThemedStyles';
 import { Text } from '../../ui/Text';
-import { spacing } from '../../ui/tokens';
+import { radii, spacing } from '../../ui/tokens';
 import type { MapCamera } from './useMapCamera';
 
 const MAX_BAR_WIDTH = 96;
@@ -52,6 +52,14 @@ export function ScaleBar({ camera: { y, zoom } }: { camera: MapCamera }): ReactE
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  scale: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs + 2 },
+  scale: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs + 2,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 2,
+    borderRadius: radii.control,
+    backgroundColor: colors.surface,
+  },
   bar: { height: 6, borderWidth: 1.5, borderTopWidth: 0, borderColor: colors.textSecondary },
 }));
