@@ -1,13 +1,12 @@
 import type { LocalizedText, Museum } from '../domain/catalogue';
 import type { Database } from './database';
 
-/** Select these columns from the `museums` table and pass each row to `parseMuseumRow`. */
-export const MUSEUM_COLUMNS = `museums.id, museums.name, museums.localized_names AS localizedNames,
+const MUSEUM_COLUMNS = `museums.id, museums.name, museums.localized_names AS localizedNames,
   museums.lat, museums.lon, museums.radius_m AS radiusM, museums.country_code AS countryCode,
   museums.address, museums.website, museums.hours, museums.summaries,
   museums.sitelink_count AS sitelinkCount, museums.has_checklist AS hasChecklist`;
 
-export interface MuseumRow extends Omit<Museum, 'localizedNames' | 'summaries' | 'hasChecklist'> {
+interface MuseumRow extends Omit<Museum, 'localizedNames' | 'summaries' | 'hasChecklist'> {
   localizedNames: string | null;
   summaries: string | null;
   hasChecklist: number;
@@ -17,7 +16,7 @@ export function parseLocalizedText(json: string | null): LocalizedText {
   return json === null ? {} : JSON.parse(json);
 }
 
-export function parseMuseumRow(row: MuseumRow): Museum {
+function parseMuseumRow(row: MuseumRow): Museum {
   return {
     ...row,
     localizedNames: parseLocalizedText(row.localizedNames),

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
 import { BOUQUET_ID } from '../../dev/sampleData';
@@ -6,12 +6,16 @@ import { renderApp } from '../support/renderApp';
 
 const DOWNLOADED_URI = 'file:///cache/record-images/bouquet';
 
+function listWorkImages() {
+  return within(screen.getByTestId('open-viewer')).UNSAFE_queryAllByType(Image);
+}
+
 function listImageSchemes(): string[] {
-  return screen.UNSAFE_queryAllByType(Image).map(({ props }) => props.source.uri.split(':')[0]);
+  return listWorkImages().map(({ props }) => props.source.uri.split(':')[0]);
 }
 
 function failTopImage(): void {
-  fireEvent(screen.UNSAFE_getAllByType(Image).at(-1)!, 'error', { error: 'Cannot decode' });
+  fireEvent(listWorkImages().at(-1)!, 'error', { error: 'Cannot decode' });
 }
 
 async function renderWork(downloadedUri: string | null, expectedSchemes: string[]): Promise<void> {
