@@ -2,7 +2,6 @@ import { Asset } from 'expo-asset';
 
 import type { PackFileName } from '../pack/manifest';
 
-/* eslint-disable @typescript-eslint/no-require-imports -- Metro resolves assets through require. */
 const BUNDLED_ASSETS: Record<PackFileName, number> = {
   'museums.db': require('../../assets/pack/museums.db'),
   'catalogue.db': require('../../assets/pack/catalogue.db'),
@@ -10,7 +9,6 @@ const BUNDLED_ASSETS: Record<PackFileName, number> = {
   'recognition.bin': require('../../assets/pack/recognition.bin'),
 };
 const BUNDLED_MANIFEST: unknown = require('../../assets/pack/manifest.json');
-/* eslint-enable @typescript-eslint/no-require-imports */
 
 export async function readBundledManifest(): Promise<string> {
   return JSON.stringify(BUNDLED_MANIFEST);
