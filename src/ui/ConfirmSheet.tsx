@@ -36,7 +36,12 @@ export function ConfirmSheet({
         isBusy={confirmation.isPending}
         onPress={() => confirmation.mutate()}
       />
-      <Button variant="secondary" label={t`Cancel`} onPress={onClose} />
+      <Button
+        variant="secondary"
+        label={t`Cancel`}
+        isDisabled={confirmation.isPending}
+        onPress={onClose}
+      />
     </Sheet>
   );
 }
