@@ -111,6 +111,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   title: { flex: 1 },
-  list: { backgroundColor: colors.surface },
+  // The radius keeps the layer from being fully opaque; Chromium miscomposites a canvas under one.
+  list: { backgroundColor: colors.surface, borderRadius: radii.sheet },
   emptyMessage: { paddingHorizontal: spacing.margin, paddingVertical: spacing.sm },
 }));
