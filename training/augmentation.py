@@ -69,7 +69,7 @@ def add_veiling_glare(rng: Generator, view: Image) -> Image:
 
 
 def add_bright_reflection(rng: Generator, view: Image) -> Image:
-    """Mirror a sunlit window with glazing bars, or a dark visitor, in the glass of a uint8 `view`."""
+    """Mirror a sunlit window or a dark visitor in the glass in front of a uint8 `view`."""
     size = len(view)
     extent = (size * rng.uniform((0.12, 0.2), (0.4, 0.7))).astype(int)
     start = rng.integers(-extent // 3, size - extent // 2)

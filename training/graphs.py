@@ -60,6 +60,11 @@ def assign_words(vocabulary: Vocabulary, descriptors: tf.Tensor) -> tf.Tensor:
     return tf.stack([*words, tf.reduce_sum(bits * bit_values, 1)], 1)
 
 
+def remove_mean(descriptors: tf.Tensor) -> tf.Tensor:
+    """Remove what all cells share, which hides their differences in a repeated pattern."""
+    return tf.math.l2_normalize(descriptors - tf.reduce_mean(descriptors, 0, keepdims=True), 1)
+
+
 def match_descriptors(sources: tf.Tensor, targets: tf.Tensor) -> tf.Tensor:
     """Return, for each source cell, the (column, row) of its match and the match's confidence.
 
@@ -67,7 +72,7 @@ def match_descriptors(sources: tf.Tensor, targets: tf.Tensor) -> tf.Tensor:
     is finer than a cell. The confidence is the probability inside those cells: low along a
     straight edge or in a flat area, and 0 unless the best target matches the source in return.
     """
-    similarities = tf.matmul(sources, targets, transpose_b=True)
+    similarities = tf.matmul(remove_mean(sources), remove_mean(targets), transpose_b=True)
     probabilities = tf.nn.softmax(similarities * (1 / DESCRIPTOR_TEMPERATURE))
     cells = tf.range(CELL_COUNT)
     [best_targets] = list_top_indices(similarities, 1, axis=1)

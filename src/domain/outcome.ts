@@ -1,8 +1,8 @@
 import type { Outcome, Signals } from './types';
 
-export const VERIFIED_MIN_LIKENESS = 0.85;
+const VERIFIED_MIN_LIKENESS = 0.85;
 export const LIKELY_MIN_LIKENESS = 0.7;
-export const VERIFIED_MIN_MARGIN = 0.05;
+const VERIFIED_MIN_MARGIN = 0.05;
 const VERIFIED_MIN_SUPPORTING_COUNT = 2;
 
 /** The value at which each signal passes. Likeness has a lower threshold for Likely. */

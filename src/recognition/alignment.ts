@@ -1,6 +1,7 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
 import { matchCells } from './cellMatching';
+import { computeCenterSimilarity } from './composition';
 import { computeDescriptors, GRID_SIZE, type DescriptorGrid } from './descriptors';
 import {
   getArea,
@@ -18,11 +19,14 @@ import { getDistance, isPlausibleQuad, projectUnitSquare } from './quad';
 import type { RecognitionRuntime } from './runtime';
 import { findVisibleRegion } from './visibleRegion';
 
-const INLIER_TOLERANCE = 0.7 / GRID_SIZE;
+const INLIER_TOLERANCE = 0.5 / GRID_SIZE;
 const CONVERGED_SHIFT = 0.3 / GRID_SIZE;
-const MIN_FINAL_INLIER_COUNT = 40;
 // A true match gains inliers as the view is rectified, so each pass demands more of them.
-const MIN_INLIER_COUNTS = [10, 24, MIN_FINAL_INLIER_COUNT];
+const MIN_INLIER_COUNTS = [10, 35, 90];
+// The outline of any framed picture earns up to about 115 inliers from a record that shows a frame
+// or a mat. An alignment needs this many, less a credit for agreeing in the middle of the view.
+const UNAMBIGUOUS_INLIER_COUNT = 150;
+const INLIER_CREDIT_PER_CENTER_SIMILARITY = 100;
 const MIN_VISIBLE_AREA = 0.025;
 
 /** A record's view and the photo's view of the same region. */
@@ -46,9 +50,10 @@ export function describeRegion(
   image: SkImage,
   recordToImage: Homography,
   region: Rectangle,
+  detailSide?: number,
 ): Promise<DescriptorGrid> {
   const viewToImage = multiplyHomographies(recordToImage, mapUnitSquareTo(region));
-  return computeDescriptors(runtime, image, viewToImage);
+  return computeDescriptors(runtime, image, viewToImage, detailSide);
 }
 
 export async function compareViews(
@@ -64,6 +69,15 @@ export async function compareViews(
 function getMeanShift({ homography, inliers }: HomographyFit): number {
   const shifts = inliers.map(({ source }) => getDistance(source, projectPoint(homography, source)));
   return shifts.reduce((sum, shift) => sum + shift, 0) / shifts.length;
+}
+
+function hasEnoughInliers(comparison: ViewComparison, inlierCount: number): boolean {
+  const centerSimilarity = computeCenterSimilarity(
+    comparison.recordDescriptors,
+    comparison.photoDescriptors,
+  );
+  const credit = Math.max(0, centerSimilarity) * INLIER_CREDIT_PER_CENTER_SIMILARITY;
+  return inlierCount >= Math.max(...MIN_INLIER_COUNTS, UNAMBIGUOUS_INLIER_COUNT - credit);
 }
 
 /** Applies `correction`, which is in the unit square of `region`, to `recordToPhoto`. */
@@ -100,18 +114,26 @@ export async function alignRecord(
 
   const recordToThumbnail = mapUnitSquareToImage(thumbnail);
   const recordDescriptors = await describeRegion(runtime, thumbnail, recordToThumbnail, region);
+  // A close-up shows detail that the thumbnail lacks, which would only lower the similarity.
+  const recordSide = Math.sqrt(getArea(region) * getArea(getImageSize(thumbnail)));
   let recordToPhoto = estimate;
-  for (let pass = 0; ; pass++) {
-    const photoDescriptors = await describeRegion(runtime, photo, recordToPhoto, region);
+  for (const [pass, minInlierCount] of MIN_INLIER_COUNTS.entries()) {
+    const photoDescriptors = await describeRegion(
+      runtime,
+      photo,
+      recordToPhoto,
+      region,
+      recordSide,
+    );
     const comparison = await compareViews(runtime, recordDescriptors, photoDescriptors);
     const { fit } = comparison;
-    if (!fit || fit.inliers.length < MIN_INLIER_COUNTS[pass]!) return null;
+    if (!fit || fit.inliers.length < minInlierCount) return null;
     recordToPhoto = applyCorrection(recordToPhoto, region, fit.homography);
     if (!isPlausible(recordToPhoto)) return null;
-    const hasConverged =
-      fit.inliers.length >= MIN_FINAL_INLIER_COUNT && getMeanShift(fit) < CONVERGED_SHIFT;
-    if (hasConverged || pass + 1 === MIN_INLIER_COUNTS.length) {
+    const isFinal = pass === MIN_INLIER_COUNTS.length - 1 || getMeanShift(fit) < CONVERGED_SHIFT;
+    if (isFinal && hasEnoughInliers(comparison, fit.inliers.length)) {
       return { recordToPhoto, comparedRegion: region, comparison };
     }
   }
+  return null;
 }

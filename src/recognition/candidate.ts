@@ -67,7 +67,7 @@ function getVisibleCenter({ recordToPhoto, photoCrop: { region } }: Candidate): 
 }
 
 /** Tells whether two candidates claim one canvas, rather than two works side by side. */
-export function isSameCanvas(first: Candidate, second: Candidate): boolean {
+function isSameCanvas(first: Candidate, second: Candidate): boolean {
   return (
     coversPoint(first, getVisibleCenter(second)) || coversPoint(second, getVisibleCenter(first))
   );

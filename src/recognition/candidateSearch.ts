@@ -13,7 +13,7 @@ import { compareCrop } from './signals';
 
 const CANDIDATE_COUNT = 5;
 // A copy that is cropped differently is this alike before its own alignment, and more after it.
-const MIN_LIKENESS_TO_ALIGN = 0.6;
+const MIN_LIKENESS_TO_ALIGN = 0.7;
 
 export interface RankedRecord {
   recordIndex: number;

@@ -1,10 +1,11 @@
+import { sampleEvenly } from './sampling';
+
 export type Color = [number, number, number];
 
 /** The indices of the colours in one cluster. */
 export type Cluster = number[];
 
 const ITERATION_COUNT = 5;
-const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
 
 export function getSquaredColorDistance(first: Color, second: Color): number {
   const x = first[0] - second[0];
@@ -43,12 +44,7 @@ function groupByNearestCenter(colors: readonly Color[], centers: readonly Color[
 
 /** Runs k-means from fixed samples. Few distinct colours yield fewer than `clusterCount` clusters. */
 export function clusterColors(colors: readonly Color[], clusterCount: number): Cluster[] {
-  // Multiples of the golden ratio spread the samples over both axes of a row-major image.
-  const seeds = Array.from(
-    { length: clusterCount },
-    (_, index) => colors[Math.floor((((index + 0.5) * GOLDEN_RATIO) % 1) * colors.length)]!,
-  );
-  let clusters = groupByNearestCenter(colors, seeds);
+  let clusters = groupByNearestCenter(colors, sampleEvenly(colors, clusterCount));
   for (let iteration = 1; iteration < ITERATION_COUNT; iteration++) {
     const centers = clusters.map((cluster) => getMeanColor(colors, cluster));
     clusters = groupByNearestCenter(colors, centers);

@@ -49,9 +49,11 @@ export function computeCosine(first: Float32Array, second: Float32Array): number
   let firstSquares = 0;
   let secondSquares = 0;
   for (let index = 0; index < first.length; index++) {
-    product += first[index]! * second[index]!;
-    firstSquares += first[index]! ** 2;
-    secondSquares += second[index]! ** 2;
+    const firstValue = first[index]!;
+    const secondValue = second[index]!;
+    product += firstValue * secondValue;
+    firstSquares += firstValue * firstValue;
+    secondSquares += secondValue * secondValue;
   }
   return product === 0 ? 0 : product / Math.sqrt(firstSquares * secondSquares);
 }

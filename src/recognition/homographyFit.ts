@@ -1,5 +1,6 @@
 import type { Point } from '../domain/types';
-import { projectPoint, type Homography } from './homography';
+import type { Homography } from './homography';
+import { sampleEvenly } from './sampling';
 
 /** Coordinates are of the order of 1, which keeps the normal equations well conditioned. */
 export interface Correspondence {
@@ -18,7 +19,7 @@ const IDENTITY: Homography = [1, 0, 0, 0, 1, 0, 0, 0, 1];
 const PROJECTIVE_RIDGE_WEIGHTS = [1e-3, 1e-3, 0, 1e-3, 1e-3, 0, 2e-3, 2e-3];
 const AFFINE_RIDGE_WEIGHTS = [0.03, 0.03, 0, 0.03, 0.03, 0, 1e9, 1e9];
 const MIN_CORRESPONDENCE_COUNT = 4;
-const SEED_COUNT = 24;
+const SEED_COUNT = 12;
 // Multiples of the inlier tolerance; a translation explains only the neighbourhood of its seed.
 const SEED_TOLERANCE_FACTOR = 2.5;
 const REFINEMENT_TOLERANCE_FACTORS = [2, 1.5, 1];
@@ -90,9 +91,12 @@ export function listInliers(
   homography: Homography,
   tolerance: number,
 ): Correspondence[] {
-  return correspondences.filter(({ source, target }) => {
-    const { x, y } = projectPoint(homography, source);
-    return (x - target.x) ** 2 + (y - target.y) ** 2 <= tolerance * tolerance;
+  const [a, b, c, d, e, f, g, h, i] = homography;
+  return correspondences.filter(({ source: { x, y }, target }) => {
+    const depth = g * x + h * y + i;
+    const errorX = (a * x + b * y + c) / depth - target.x;
+    const errorY = (d * x + e * y + f) / depth - target.y;
+    return errorX * errorX + errorY * errorY <= tolerance * tolerance;
   });
 }
 
@@ -101,10 +105,8 @@ function findTranslationConsensus(
   correspondences: readonly Correspondence[],
   tolerance: number,
 ): Correspondence[] {
-  const seedStep = Math.ceil(correspondences.length / SEED_COUNT);
   let consensus: Correspondence[] = [];
-  for (let index = 0; index < correspondences.length; index += seedStep) {
-    const { source, target } = correspondences[index]!;
+  for (const { source, target } of sampleEvenly(correspondences, SEED_COUNT)) {
     const translation: Homography = [1, 0, target.x - source.x, 0, 1, target.y - source.y, 0, 0, 1];
     const inliers = listInliers(correspondences, translation, tolerance);
     if (inliers.length > consensus.length) consensus = inliers;

@@ -129,3 +129,17 @@ export function renderPixels(
   if (!pixels) throw new Error(`Skia could not read a view of ${side} x ${side} pixels`);
   return pixels;
 }
+
+/** Like `renderPixels`, but enlarged from a view that is only `detailSide` pixels wide. */
+export function renderBlurredPixels(
+  skia: SkiaApi,
+  image: SkImage,
+  viewToImage: Homography,
+  side: number,
+  detailSide: number,
+): Uint8Array {
+  const size = { width: detailSide, height: detailSide };
+  return consumeImage(renderAntialiasedImage(skia, image, viewToImage, size), (view) =>
+    renderPixels(skia, view, mapUnitSquareToImage(view), side),
+  );
+}

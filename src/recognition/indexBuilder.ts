@@ -62,8 +62,8 @@ async function computePostings(runtime: RecognitionRuntime, image: SkImage): Pro
     const { cellsToImage, tiles } = createPyramidLevel(image, RECORD_RESOLUTIONS[scale]);
     for (const tile of tiles) {
       const cells = await extractWordCells(runtime, image, cellsToImage, tile);
-      for (const { words, signature, column, row } of cells) {
-        const word = words[0]!;
+      for (const { values, offset, signature, column, row } of cells) {
+        const word = values[offset]!;
         const isAddressable = Math.max(Math.abs(column), Math.abs(row)) < MAX_COORDINATE;
         if (seenWords.has(word) || !isAddressable) continue;
         seenWords.add(word);

@@ -3,4 +3,4 @@
  * and the method that computes it. The second is the start of the SHA-256 of the model files,
  * which a test checks.
  */
-export const MODEL_VERSION = '1-85148c3bc7cf';
+export const MODEL_VERSION = '1-615012b83059';

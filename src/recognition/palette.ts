@@ -16,6 +16,8 @@ const PALETTE_SIZE = 8;
 const SAMPLE_STRIDE = 4;
 // In squared 8-bit levels; keeps the noise of a flat channel from being stretched.
 const NOISE_VARIANCE = 4;
+// Normalizes the distance between standardized palettes; unrelated works stay below it.
+const MAX_DISTANCE = 1.2;
 
 export interface PaletteColor {
   /** 0 to 255. */
@@ -61,7 +63,7 @@ function standardizeColors(colors: Color[]): Color[] {
 }
 
 /**
- * Returns 1 minus the earth-mover distance between the standardized palettes of two aligned crops.
+ * Returns 1 minus the normalized earth-mover distance between the palettes of two aligned crops.
  * The photo's palette is measured over the areas of the record's eight colours. Clustering each
  * crop separately adds more noise than two different paintings differ by.
  */
@@ -75,7 +77,7 @@ export function computePaletteSimilarity(photoCrop: Uint8Array, recordCrop: Uint
   const costs = photoPalette.map((source) =>
     recordPalette.map((target) => Math.sqrt(getSquaredColorDistance(source, target))),
   );
-  return 1 - computeEarthMoverDistance(pixelCounts, pixelCounts, costs);
+  return 1 - computeEarthMoverDistance(pixelCounts, pixelCounts, costs) / MAX_DISTANCE;
 }
 
 /** Returns up to eight dominant colours of `image`, the most frequent first. */

@@ -69,8 +69,8 @@ export const SEARCH_STAGES: SearchStage[] = [
     levels: TILTS.flatMap((tilt) =>
       [24, 34, 48].map((resolution) => ({ resolution, scales: ['coarse'], probeCount: 4, tilt })),
     ),
-    minVoteScore: 0.8,
-    maxAttemptCount: 5,
+    minVoteScore: 1.1,
+    maxAttemptCount: 3,
     isLastResort: true,
   },
 ];

@@ -12,8 +12,9 @@ const WORDS_PER_CELL = 16;
 const VALUES_PER_CELL = WORDS_PER_CELL + 1;
 
 export interface WordCell {
-  /** In descending order of the chance that the same point of a record has that word. */
-  words: Int32Array;
+  /** The cell's words start at `offset`, in descending order of the chance of a match. */
+  values: Int32Array;
+  offset: number;
   /** 32 sign bits of the descriptor; their Hamming distance tells apart cells of one word. */
   signature: number;
   /** In cells from the centre of the image. */
@@ -74,8 +75,7 @@ export async function extractWordCells(
   for (let row = rows.start; row < rows.end; row++) {
     for (let column = columns.start; column < columns.end; column++) {
       const offset = ((row - rows.origin) * GRID_SIZE + column - columns.origin) * VALUES_PER_CELL;
-      const words = values.subarray(offset, offset + WORDS_PER_CELL);
-      cells.push({ words, signature: values[offset + WORDS_PER_CELL]!, column, row });
+      cells.push({ values, offset, signature: values[offset + WORDS_PER_CELL]!, column, row });
     }
   }
   return cells;

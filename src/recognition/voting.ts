@@ -15,7 +15,7 @@ import type { RecognitionRuntime } from './runtime';
 import { createPyramidLevel, createTiltedLevel, extractWordCells } from './visualWords';
 import { addWordMatches, createWordMatches, type WordMatches } from './wordMatches';
 
-const SHORTLIST_LENGTH = 24;
+const SHORTLIST_LENGTH = 20;
 const VOTES_PER_SCALE = 4;
 const OFFSET_BIN_CELLS = 2;
 const BIN_ROW_STRIDE = 1024;
@@ -61,11 +61,14 @@ interface Cluster {
 function groupShortlistedMatches(matches: WordMatches): Map<number, WordCorrespondence[]> {
   const shortlist = listTopIndices(matches.recordScores, SHORTLIST_LENGTH);
   const groups = new Map<number, WordCorrespondence[]>(shortlist.map((index) => [index, []]));
-  const { locations, cells, weights } = matches;
+  const { locations, cells, weights, recordScores } = matches;
+  const minScore = Math.min(...shortlist.map((recordIndex) => recordScores[recordIndex]!));
   const resolution = RECORD_RESOLUTIONS[matches.scale];
   for (let index = 0; index < locations.length; index++) {
     const location = locations[index]!;
-    const group = groups.get(location >> RECORD_SHIFT);
+    const recordIndex = location >> RECORD_SHIFT;
+    // The comparison rejects most matches, and costs far less than the lookup on Hermes.
+    const group = recordScores[recordIndex]! >= minScore ? groups.get(recordIndex) : undefined;
     if (!group) continue;
     const cell = cells[index]!;
     const column = getLocationColumn(location);
@@ -118,14 +121,17 @@ function listVotes(matches: WordMatches, cellsToPhoto: Homography): Vote[] {
     .map(([recordIndex, correspondences]) => findCluster(recordIndex, correspondences))
     .sort((first, second) => second.weight - first.weight);
   const chanceWeight = (clusters[CHANCE_RANK]?.weight ?? 0) + CHANCE_WEIGHT_OFFSET;
-  return clusters.slice(0, VOTES_PER_SCALE).map((cluster) => ({
-    recordIndex: cluster.recordIndex,
-    score: cluster.weight / chanceWeight,
-    centeredRecordToPhoto: multiplyHomographies(
-      cellsToPhoto,
-      fitCluster(cluster, RECORD_RESOLUTIONS[matches.scale]),
-    ),
-  }));
+  return clusters
+    .slice(0, VOTES_PER_SCALE)
+    .filter(({ weight }) => weight > chanceWeight)
+    .map((cluster) => ({
+      recordIndex: cluster.recordIndex,
+      score: cluster.weight / chanceWeight,
+      centeredRecordToPhoto: multiplyHomographies(
+        cellsToPhoto,
+        fitCluster(cluster, RECORD_RESOLUTIONS[matches.scale]),
+      ),
+    }));
 }
 
 /** Looks up one pyramid level of `photo` in the index and returns its best votes. */

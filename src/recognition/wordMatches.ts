@@ -4,12 +4,13 @@ import {
   type RecognitionIndex,
   type RecordScale,
 } from './recognitionIndex';
-import type { WordCell } from './visualWords';
+import { WORD_COUNT, type WordCell } from './visualWords';
 
 const MAX_HAMMING_DISTANCE = 10;
 const HAMMING_SIGMA = 9;
-// A word in more records than this share is a stop word: it costs the most and tells the least.
-const MAX_RECORD_SHARE = 0.02;
+// A word in many records is a stop word: it costs the most and tells the least. The limit is this
+// share of the records for each probe, so the small levels that afford more probes skip fewer words.
+const MAX_RECORD_SHARE_PER_PROBE = 0.00125;
 const MIN_STOP_WORD_POSTING_COUNT = 20;
 // Words of a small pack are weighted as in a pack of this size, so that scores stay comparable.
 const MIN_WEIGHTING_RECORD_COUNT = 5000;
@@ -39,7 +40,8 @@ export interface WordMatches {
   weights: number[];
   /** The total weight of the matches of each record. */
   recordScores: Float32Array;
-  seenWords: Set<number>;
+  /** 1 for each word already looked up; repeats would let flat areas outvote detail. */
+  isWordSeen: Uint8Array;
 }
 
 export function createWordMatches(
@@ -47,7 +49,14 @@ export function createWordMatches(
   scale: RecordScale,
 ): WordMatches {
   const recordScores = new Float32Array(recordCount);
-  return { scale, cells: [], locations: [], weights: [], recordScores, seenWords: new Set() };
+  return {
+    scale,
+    cells: [],
+    locations: [],
+    weights: [],
+    recordScores,
+    isWordSeen: new Uint8Array(WORD_COUNT),
+  };
 }
 
 /** Adds each posting with one of the first `probeCount` words of a cell and a similar signature. */
@@ -57,32 +66,31 @@ export function addWordMatches(
   cells: readonly WordCell[],
   probeCount: number,
 ): void {
-  const { recordScores, seenWords } = matches;
+  const { recordScores, isWordSeen } = matches;
   const bitCounts = getBitCounts();
   const firstList = getFirstList(matches.scale);
   const maxPostingCount = Math.max(
     MIN_STOP_WORD_POSTING_COUNT,
-    recordScores.length * MAX_RECORD_SHARE,
+    recordScores.length * MAX_RECORD_SHARE_PER_PROBE * probeCount,
   );
+  const weightingRecordCount = Math.max(recordScores.length, MIN_WEIGHTING_RECORD_COUNT);
 
   for (const cell of cells) {
-    const { words, signature } = cell;
+    const { values, offset, signature } = cell;
     for (let rank = 0; rank < probeCount; rank++) {
-      const word = words[rank]!;
+      const word = values[offset + rank]!;
+      if (isWordSeen[word]) continue;
+      isWordSeen[word] = 1;
       const start = postingStarts[firstList + word]!;
       const end = postingStarts[firstList + word + 1]!;
-      if (start === end || end - start > maxPostingCount || seenWords.has(word)) continue;
-      seenWords.add(word);
-      const inverseFrequency = Math.log(
-        Math.max(recordScores.length, MIN_WEIGHTING_RECORD_COUNT) / (end - start),
-      );
+      if (start === end || end - start > maxPostingCount) continue;
 
       for (let posting = start; posting < end; posting++) {
         const difference = signatures[posting]! ^ signature;
         const distance = bitCounts[difference & 0xffff]! + bitCounts[difference >>> 16]!;
         if (distance > MAX_HAMMING_DISTANCE) continue;
         const location = locations[posting]!;
-        const weight = inverseFrequency * HAMMING_WEIGHTS[distance]!;
+        const weight = Math.log(weightingRecordCount / (end - start)) * HAMMING_WEIGHTS[distance]!;
         recordScores[location >> RECORD_SHIFT]! += weight;
         matches.cells.push(cell);
         matches.locations.push(location);

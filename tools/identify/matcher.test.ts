@@ -31,6 +31,12 @@ describe('a gallery photo', () => {
     expect(await matcher.identifyPhoto(photo)).toMatchObject(VERIFIED_GARDEN);
   });
 
+  it('verifies a photo from a camera held askew', async () => {
+    const photo = await sharp(gardenPhoto).rotate(35, { background: 'gray' }).toBuffer();
+
+    expect(await matcher.identifyPhoto(photo)).toMatchObject(VERIFIED_GARDEN);
+  });
+
   it('verifies a close-up of a detail', async () => {
     const photo = await sharp(GARDEN)
       .resize(1200, 900, { fit: 'cover' })
@@ -100,6 +106,12 @@ describe('an unusual index', () => {
     const blankMatcher = await createTestMatcher([blankWall]);
 
     expect((await blankMatcher.identifyPhoto(blankWall)).outcome).toBe('none');
+  });
+
+  it('does not match a painting to a record that shares only its frame and wall', async () => {
+    const framedMatcher = await createTestMatcher([await simulatePhoto([hangAtCenter(MOUNTAIN)])]);
+
+    expect((await framedMatcher.identifyPhoto(gardenPhoto)).outcome).toBe('none');
   });
 
   it('recognises nothing with no records', async () => {
