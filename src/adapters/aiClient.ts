@@ -11,6 +11,7 @@ import {
   type EstimateRequest,
 } from '../services/aiProtocol';
 import { stripJpegMetadata } from './jpegMetadata';
+import { runWithTimeout } from './runWithTimeout';
 
 const REQUEST_TIMEOUT_MS = 20_000;
 
@@ -52,19 +53,13 @@ async function postJson(
   }
 }
 
-// The timer itself rejects, because Expo's `response.text()` never settles on Android once the
-// request has been aborted or the connection has dropped.
 function postWithTimeout(url: string, body: RequestBody): Promise<TextResponse> {
-  return new Promise((resolve, reject) => {
-    const controller = new AbortController();
-    const timer = setTimeout(() => {
-      reject(new AiError('timeout', `POST ${url} exceeded ${REQUEST_TIMEOUT_MS} ms`));
-      controller.abort();
-    }, REQUEST_TIMEOUT_MS);
-    postJson(url, body, controller.signal)
-      .then(resolve, reject)
-      .finally(() => clearTimeout(timer));
-  });
+  const timeoutError = new AiError('timeout', `POST ${url} exceeded ${REQUEST_TIMEOUT_MS} ms`);
+  return runWithTimeout(
+    ({ signal }) => postJson(url, body, signal),
+    REQUEST_TIMEOUT_MS,
+    timeoutError,
+  );
 }
 
 function parseJson(url: string, text: string): unknown {

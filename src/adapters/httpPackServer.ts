@@ -1,5 +1,6 @@
 import { MANIFEST_FILE_NAME } from '../pack/manifest';
 import type { PackServer } from '../services/pack';
+import { runWithTimeout } from './runWithTimeout';
 
 const REQUEST_TIMEOUT_MS = 60_000;
 
@@ -9,15 +10,13 @@ type FetchFunction = (
 ) => Promise<Pick<Response, 'status' | 'arrayBuffer'>>;
 
 export function createHttpPackServer(serverUrl: string, fetchUrl: FetchFunction): PackServer {
-  async function fetchBytes(
+  function fetchBytes(
     fileName: string,
     headers: Record<string, string>,
     expectedStatus: number,
   ): Promise<Uint8Array> {
     const url = `${serverUrl.replace(/\/+$/, '')}/packs/${fileName}`;
-    const controller = new AbortController();
-    const timeout = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
-    try {
+    async function request(controller: AbortController): Promise<Uint8Array> {
       const response = await fetchUrl(url, { headers, signal: controller.signal });
       if (response.status !== expectedStatus) {
         // A proxy that ignores Range would otherwise keep sending the whole file.
@@ -25,9 +24,9 @@ export function createHttpPackServer(serverUrl: string, fetchUrl: FetchFunction)
         throw new Error(`GET ${url} returned ${response.status}; expected ${expectedStatus}`);
       }
       return new Uint8Array(await response.arrayBuffer());
-    } finally {
-      clearTimeout(timeout);
     }
+    const timeoutError = new Error(`GET ${url} exceeded ${REQUEST_TIMEOUT_MS} ms`);
+    return runWithTimeout(request, REQUEST_TIMEOUT_MS, timeoutError);
   }
 
   return {

@@ -3,6 +3,7 @@ import { getMuseumIdChanges } from '../pack/museums';
 import type { Pack } from '../pack/openPack';
 import { getRecord, getRecordIdChanges } from '../pack/records';
 import { PhotoError } from '../recognition/photoError';
+import { listAiRecordIds } from '../store/aiAnswers';
 import type { AppStore } from '../store/appStore';
 import { findsTable, scansTable } from '../store/finds';
 import { forEachBatch } from '../store/forEachBatch';
@@ -24,7 +25,7 @@ interface CollectionSummary {
 
 async function summarizeCollection(store: AppStore): Promise<CollectionSummary> {
   const museumIds = new Set<string | null | undefined>([getPickedMuseumId(store)]);
-  const recordIds = new Set<string>();
+  const recordIds = new Set(listAiRecordIds(store));
   const unrecognisedScanIds: string[] = [];
   await forEachBatch(store.listRowIds(findsTable), (findIds) => {
     for (const find of store.listRows(findsTable, findIds)) {

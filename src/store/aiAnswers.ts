@@ -120,12 +120,17 @@ function moveRecordData(store: AppStore, previousId: string, recordId: string): 
   });
 }
 
+/** The records that have a conversation, an estimate or a draft. */
+export function listAiRecordIds(store: AppStore): string[] {
+  return [...new Set(RECORD_TABLES.flatMap((table) => store.listRowIds(table)))];
+}
+
 /** Follows the record id changes of a pack update. `recordIds` maps a previous id to its current. */
 export async function remapAiRecordIds(
   store: AppStore,
   recordIds: ReadonlyMap<string, string>,
 ): Promise<void> {
-  for (const previousId of new Set(RECORD_TABLES.flatMap((table) => store.listRowIds(table)))) {
+  for (const previousId of listAiRecordIds(store)) {
     const recordId = recordIds.get(previousId) ?? previousId;
     if (recordId !== previousId) await moveRecordData(store, previousId, recordId);
   }

@@ -1,5 +1,6 @@
 import { listViolations } from '../../test/store/consistency';
 import { createNewScan, MUSEUM_B, openTestStore } from '../../test/store/storeFixtures';
+import { getDraft, saveDraft } from './aiAnswers';
 import { findsTable } from './finds';
 import { remapIds } from './remapIds';
 import { saveScan } from './scanMutations';
@@ -20,6 +21,13 @@ it('moves a find to the current record and museum ids', async () => {
       record: { id: 'record-9', museumId: 'museum-c' },
     },
   ]);
+});
+
+it('moves a draft question to the current record id', async () => {
+  const { store } = await openTestStore();
+  await saveDraft(store, 'record-1', 'Who is she?');
+  await remapIds(store, { museumIds: new Map(), recordIds: new Map([['record-1', 'record-9']]) });
+  expect(getDraft(store, 'record-9')).toBe('Who is she?');
 });
 
 it('merges finds that become duplicates', async () => {

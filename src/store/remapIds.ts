@@ -1,4 +1,5 @@
 import type { RecordSnapshot } from '../domain/collection';
+import { remapAiRecordIds } from './aiAnswers';
 import type { AppStore, WriteBatch } from './appStore';
 import {
   findsTable,
@@ -27,6 +28,7 @@ export async function remapIds(store: AppStore, mappings: IdMappings): Promise<v
   await forEachBatch(store.listRowIds(scansTable), (scanIds) =>
     store.commit((batch) => scanIds.forEach((id) => remapScan(store, batch, id, mappings))),
   );
+  await remapAiRecordIds(store, mappings.recordIds);
   const pickedMuseumId = mappings.museumIds.get(getPickedMuseumId(store) ?? '');
   if (pickedMuseumId) await setPickedMuseumId(store, pickedMuseumId);
 }
