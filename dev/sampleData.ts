@@ -14,6 +14,9 @@ export const MET_LOCATION: LocationFix = { lat: 40.7794, lon: -73.9632, accuracy
 /** Van Gogh, "Bouquet of Flowers in a Vase", accession number 1993.400.4. */
 export const BOUQUET_ID = 'met-436525';
 
+/** Seeded photos are never matched, and a small one renders much faster. */
+const SEEDED_PHOTO_SCALE = 0.4;
+
 export async function requireRecord(pack: Pack, recordId: string): Promise<ArtRecord> {
   const record = await getRecord(pack.database, recordId);
   if (!record) throw new Error(`recordId "${recordId}" is not in the pack`);
@@ -30,10 +33,11 @@ export async function renderRecordScene(
   pack: Pack,
   recordId: string,
   view: GalleryView = 'framed',
+  scale = 1,
 ): Promise<Photo> {
   const imageBytes = await readRecordImage(pack.database, recordId, 'large');
   if (!imageBytes) throw new Error(`recordId "${recordId}" has no image in the pack`);
-  return renderGalleryScene(imageBytes, view);
+  return renderGalleryScene(imageBytes, view, scale);
 }
 
 /**
@@ -47,7 +51,7 @@ export async function seedScan(
   fields: Partial<NewScan> = {},
 ): Promise<string> {
   return saveScan(store, {
-    photo: fields.photo ?? (await renderRecordScene(pack, recordId)),
+    photo: fields.photo ?? (await renderRecordScene(pack, recordId, 'framed', SEEDED_PHOTO_SCALE)),
     takenAt: Date.now(),
     location: null,
     outcome: 'verified',

@@ -10,9 +10,7 @@ import {
 
 import type { Photo } from '../../src/domain/types';
 
-export const GALLERY_VIEWS = ['framed', 'angled', 'glare', 'obscured'] as const;
-
-export type GalleryView = (typeof GALLERY_VIEWS)[number];
+export type GalleryView = 'framed' | 'angled' | 'glare' | 'obscured';
 
 const WIDTH = 720;
 const HEIGHT = 1280;
@@ -92,10 +90,12 @@ function drawPainting(canvas: SkCanvas, painting: SkImage, view: GalleryView): v
   if (view === 'obscured') drawVisitor(canvas, bounds);
 }
 
-function renderWall(drawForeground: (canvas: SkCanvas) => void): Photo {
-  const surface = Skia.Surface.Make(WIDTH, HEIGHT);
-  if (!surface) throw new Error(`Cannot allocate a ${WIDTH}x${HEIGHT} surface`);
+function renderWall(drawForeground: (canvas: SkCanvas) => void, scale = 1): Photo {
+  const [width, height] = [WIDTH * scale, HEIGHT * scale];
+  const surface = Skia.Surface.Make(width, height);
+  if (!surface) throw new Error(`Cannot allocate a ${width}x${height} surface`);
   const canvas = surface.getCanvas();
+  canvas.scale(scale, scale);
   canvas.clear(Skia.Color('#24161A'));
   drawSpotlight(canvas, WIDTH / 2, HEIGHT * 0.44, HEIGHT * 0.55, '#5B3236FF');
   drawForeground(canvas);
@@ -103,7 +103,7 @@ function renderWall(drawForeground: (canvas: SkCanvas) => void): Photo {
   const jpegBytes = image.encodeToBytes(ImageFormat.JPEG, JPEG_QUALITY);
   image.dispose();
   surface.dispose();
-  return { jpegBytes, width: WIDTH, height: HEIGHT };
+  return { jpegBytes, width, height };
 }
 
 export function renderBlankWall(): Photo {
@@ -111,10 +111,10 @@ export function renderBlankWall(): Photo {
 }
 
 /** Simulates a phone photo of the encoded image `paintingBytes`, framed on a gallery wall. */
-export function renderGalleryScene(paintingBytes: Uint8Array, view: GalleryView): Photo {
+export function renderGalleryScene(paintingBytes: Uint8Array, view: GalleryView, scale = 1): Photo {
   const painting = Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(paintingBytes));
   if (!painting) throw new Error(`paintingBytes (${paintingBytes.length} bytes) is not an image`);
-  const photo = renderWall((canvas) => drawPainting(canvas, painting, view));
+  const photo = renderWall((canvas) => drawPainting(canvas, painting, view), scale);
   painting.dispose();
   return photo;
 }

@@ -32,11 +32,7 @@ export function SegmentedControl<Value extends string>({
             label={option.label}
             testID={`segment-${option.value}`}
             onPress={() => onChange(option.value)}
-            style={[
-              styles.segment,
-              !isLargeText && styles.equalWidth,
-              isSelected && styles.selected,
-            ]}
+            style={[styles.segment, !isLargeText && styles.flexible, isSelected && styles.selected]}
           >
             <Text variant="bodyStrong" color={isSelected ? 'text' : 'textSecondary'} isCentered>
               {option.label}
@@ -58,6 +54,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderWidth: 1,
     borderColor: 'transparent',
   },
-  equalWidth: { flex: 1 },
+  flexible: { flexGrow: 1, flexShrink: 1 },
   selected: { backgroundColor: colors.surface, borderColor: colors.border },
 }));

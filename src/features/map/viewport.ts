@@ -29,7 +29,7 @@ export interface Viewport extends WorldBounds {
 }
 
 /** At the minimum zoom, the world is as tall as the map. */
-export function clampZoom(zoom: number, size: Size): number {
+function clampZoom(zoom: number, size: Size): number {
   'worklet';
   return Math.min(MAX_ZOOM, Math.max(Math.log2(size.height / WORLD_SIZE), zoom));
 }
