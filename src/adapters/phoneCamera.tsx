@@ -19,7 +19,6 @@ function createStartupSignal(): { result: Promise<boolean>; settle(hasStarted: b
   let settle!: (hasStarted: boolean) => void;
   const result = new Promise<boolean>((resolve) => {
     settle = resolve;
-    setTimeout(() => resolve(false), STARTUP_TIMEOUT_MS);
   });
   return { result, settle };
 }
@@ -30,7 +29,12 @@ function CameraPreview({ ref, subject, zoom }: CameraPreviewProps): ReactElement
 
   useImperativeHandle(ref, () => ({
     async takePhoto() {
-      const hasStarted = await startup.result;
+      // The timeout starts at the shutter press. Android opens the camera only in the foreground,
+      // which can be long after the mount.
+      const timeout = new Promise<boolean>((resolve) =>
+        setTimeout(() => resolve(false), STARTUP_TIMEOUT_MS),
+      );
+      const hasStarted = await Promise.race([startup.result, timeout]);
       if (!hasStarted || !cameraRef.current) throw new Error('CameraView is not running');
       const { uri } = await cameraRef.current.takePictureAsync({
         quality: 0.9,
