@@ -37,7 +37,10 @@ export function PhotoCheckbox({ scan, isChecked, onChange }: PhotoCheckboxProps)
       <Text variant="caption" style={styles.label}>
         {label}
       </Text>
-      {isChecked && <Image accessibilityLabel="" source={photoUri} style={styles.photo} />}
+      {isChecked && (
+        // No disk cache: a copy there would outlive the deletion of the scan.
+        <Image accessibilityLabel="" source={photoUri} cachePolicy="memory" style={styles.photo} />
+      )}
     </Touchable>
   );
 }

@@ -70,6 +70,8 @@ function PhotoSearch({ title, scan }: { title: string; scan: Scan }): ReactEleme
         accessible
         accessibilityLabel={t`Your photo`}
         source={photoUri}
+        // No disk cache: a copy there would outlive the deletion of the scan.
+        cachePolicy="memory"
         contentFit="contain"
         style={styles.photo}
       />
