@@ -96,7 +96,8 @@ export function ComparisonSlider({
         <GestureDetector gesture={gesture} touchAction="pan-y">
           <View
             accessible
-            role="slider"
+            // iOS maps `role="slider"` to no trait, so VoiceOver could not adjust it.
+            accessibilityRole="adjustable"
             aria-label={t`Compare your photo with the museum record`}
             aria-valuemin={0}
             aria-valuemax={100}
