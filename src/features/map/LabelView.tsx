@@ -37,6 +37,7 @@ export const LabelView = memo(function LabelView(props: LabelViewProps): ReactEl
 
 const styles = StyleSheet.create({
   above: { justifyContent: 'flex-end' },
-  text: { textShadowRadius: 3, userSelect: 'none' },
+  // iOS draws no text shadow unless the offset is set.
+  text: { textShadowOffset: { width: 0, height: 0 }, textShadowRadius: 3, userSelect: 'none' },
   cityText: { fontFamily: fontFamilies.body },
 });
