@@ -2,7 +2,14 @@ import { useLingui } from '@lingui/react/macro';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  TextInput,
+  View,
+  type StyleProp,
+  type TextInputProps,
+  type ViewStyle,
+} from 'react-native';
 
 import { createThemedStyles } from './createThemedStyles';
 import { Icon } from './Icon';
@@ -11,6 +18,9 @@ import { MIN_TOUCH_SIZE, radii, spacing, typography } from './tokens';
 import { useTheme } from './useTheme';
 
 const MAX_SEARCH_LENGTH = 100;
+
+/** Android paints the selection opaquely, which hides the text; iOS adds its own transparency. */
+const SELECTION_ALPHA_HEX = Platform.OS === 'android' ? '55' : 'FF';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   /** The screen-reader label, and the placeholder. */
@@ -39,7 +49,9 @@ export function TextField({
         aria-label={label}
         placeholder={label}
         placeholderTextColor={colors.textSecondary}
-        selectionColor={colors.accent}
+        selectionColor={colors.accent + SELECTION_ALPHA_HEX}
+        selectionHandleColor={colors.accent}
+        cursorColor={colors.accent}
         keyboardAppearance={isDark ? 'dark' : 'light'}
         maxFontSizeMultiplier={typography.body.maxScale}
         style={styles.input}
