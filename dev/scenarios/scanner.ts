@@ -24,7 +24,10 @@ export const scenarios = {
 
   async 'scanner-matching'(context) {
     await faceBouquet(context);
-    context.services.camera.capturePhoto = () => new Promise(() => undefined);
+    context.services.recognition = {
+      ...context.services.recognition,
+      modelRunner: { runModel: () => new Promise(() => undefined) },
+    };
   },
 
   async 'scanner-permission-denied'({ services }) {

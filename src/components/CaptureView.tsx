@@ -1,6 +1,4 @@
 import { useIsFocused } from '@react-navigation/native';
-import { fromByteArray } from 'base64-js';
-import { Image } from 'expo-image';
 import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, StatusBar, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -21,6 +19,7 @@ import { DarkThemeScope } from '../ui/useTheme';
 import { CameraPermissionExplainer } from './CameraPermissionExplainer';
 import { CaptureControls } from './CaptureControls';
 import { FrameGuide } from './FrameGuide';
+import { FrozenPhoto } from './FrozenPhoto';
 
 /** Zoom added by a pinch that doubles the distance between the fingers. */
 const PINCH_ZOOM_RATE = 0.6;
@@ -43,18 +42,6 @@ interface CaptureViewProps {
   edges: readonly ('top' | 'bottom')[];
   /** The caller decides whether and when to call `acquirePhoto`. */
   onCapture: (source: PhotoSource, acquirePhoto: AcquirePhoto) => void;
-}
-
-function FrozenPhoto({ photo }: { photo: Photo }): ReactElement {
-  const uri = useMemo(() => `data:image/jpeg;base64,${fromByteArray(photo.jpegBytes)}`, [photo]);
-  return (
-    <Image
-      source={{ uri }}
-      cachePolicy="none"
-      accessibilityLabel=""
-      style={StyleSheet.absoluteFill}
-    />
-  );
 }
 
 function StatusPill({ label, isBusy }: { label: string; isBusy: boolean }): ReactElement {

@@ -5,6 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Easing, useReducedMotion, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import type { Tier } from '../domain/types';
+import { getProgressBarProps } from './ProgressTrack';
 import { Text } from './Text';
 import { TIER_COLORS } from './TierBadge';
 import { useTheme } from './useTheme';
@@ -66,12 +67,7 @@ export function ProgressRing({
   const percentText = i18n.number(percent / 100, { style: 'percent' });
   return (
     <View
-      accessible
-      role="progressbar"
-      aria-label={t`Checklist`}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
+      {...getProgressBarProps(t`Checklist`, percent)}
       aria-valuetext={percentText}
       style={dimensions}
     >

@@ -14,9 +14,8 @@ import { useNetworkStatus } from '../../hooks/useNetworkStatus';
 import type { UpdateProgress } from '../../pack/updatePack';
 import { packStateSetting } from '../../store/packState';
 import { useSetting } from '../../store/storeHooks';
-import { createThemedStyles } from '../../ui/createThemedStyles';
 import { Notice, OfflineNotice } from '../../ui/Notice';
-import { radii } from '../../ui/tokens';
+import { getProgressBarProps, ProgressTrack } from '../../ui/ProgressTrack';
 import { useUpdateText } from './useUpdateText';
 
 const STATUS_APPEARANCES = {
@@ -31,20 +30,11 @@ const STATUS_APPEARANCES = {
 } as const;
 
 function DownloadBar({ label, progress }: { label: string; progress: UpdateProgress }) {
-  const styles = useStyles();
   const { completedByteCount, totalByteCount } = progress;
   const percent = Math.round((100 * completedByteCount) / Math.max(totalByteCount, 1));
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
-      style={styles.track}
-    >
-      <View style={[styles.fill, { width: `${percent}%` }]} />
+    <View {...getProgressBarProps(label, percent)}>
+      <ProgressTrack percent={percent} />
     </View>
   );
 }
@@ -70,13 +60,3 @@ export function UpdateStatus(): ReactElement {
     </Notice>
   );
 }
-
-const useStyles = createThemedStyles(({ colors }) => ({
-  track: {
-    height: 6,
-    borderRadius: radii.pill,
-    backgroundColor: colors.border,
-    overflow: 'hidden',
-  },
-  fill: { flex: 1, borderRadius: radii.pill, backgroundColor: colors.accent },
-}));

@@ -2,15 +2,14 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { RecordImage } from '../../components/RecordImage';
 import type { RecordImageSize } from '../../hooks/useRecordImage';
 import { createThemedStyles } from '../../ui/createThemedStyles';
 import { BackButton, Header } from '../../ui/Header';
 import { Text } from '../../ui/Text';
-import { darkTheme } from '../../ui/themes';
 import { MIN_TOUCH_SIZE, spacing } from '../../ui/tokens';
+import { TopScrim } from '../../ui/TopScrim';
 
 /** Both heights exclude the status bar. */
 const COVER_HEIGHT = 168;
@@ -29,7 +28,6 @@ export function MuseumCover({ recordId, size }: MuseumCoverProps): ReactElement 
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   if (recordId === undefined) return <View style={{ height: insets.top + MIN_TOUCH_SIZE }} />;
-  const scrimColor = darkTheme.colors.surfaceSunken;
   return (
     <View aria-hidden style={[styles.cover, { height: insets.top + COVER_HEIGHT }]}>
       <RecordImage
@@ -38,17 +36,7 @@ export function MuseumCover({ recordId, size }: MuseumCoverProps): ReactElement 
         contentFit="cover"
         style={[StyleSheet.absoluteFill, styles.coverImage]}
       />
-      <View style={{ height: insets.top + TOP_BAR_HEIGHT }}>
-        <Svg width="100%" height="100%">
-          <Defs>
-            <LinearGradient id="statusBarScrim" x1="0" y1="0" x2="0" y2="1">
-              <Stop offset="0" stopColor={scrimColor} stopOpacity={0.7} />
-              <Stop offset="1" stopColor={scrimColor} stopOpacity={0} />
-            </LinearGradient>
-          </Defs>
-          <Rect width="100%" height="100%" fill="url(#statusBarScrim)" />
-        </Svg>
-      </View>
+      <TopScrim height={insets.top + TOP_BAR_HEIGHT} />
     </View>
   );
 }

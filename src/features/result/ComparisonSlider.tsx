@@ -24,7 +24,7 @@ import { MIN_TOUCH_SIZE, overlayColors, radii, spacing } from '../../ui/tokens';
 import { useTheme } from '../../ui/useTheme';
 import { SMOOTH_SAMPLING } from './OutlinedPhoto';
 import { getAlignment } from './photoPlacement';
-import { useContentWidth } from './useContentWidth';
+import { useContentWidth } from '../../ui/useContentWidth';
 
 const MAX_HEIGHT = 320;
 const ACCESSIBILITY_STEP = 0.25;

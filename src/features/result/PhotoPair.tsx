@@ -11,7 +11,7 @@ import { Text } from '../../ui/Text';
 import { radii, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { OutlinedPhoto } from './OutlinedPhoto';
-import { useContentWidth } from './useContentWidth';
+import { useContentWidth } from '../../ui/useContentWidth';
 
 const MIN_PANE_ASPECT_RATIO = 0.92;
 const MAX_PANE_ASPECT_RATIO = 1.25;

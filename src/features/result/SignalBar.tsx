@@ -6,8 +6,9 @@ import { View } from 'react-native';
 
 import { createThemedStyles } from '../../ui/createThemedStyles';
 import { Icon } from '../../ui/Icon';
+import { getProgressBarProps, ProgressTrack } from '../../ui/ProgressTrack';
 import { Text } from '../../ui/Text';
-import { radii, spacing } from '../../ui/tokens';
+import { spacing } from '../../ui/tokens';
 
 /** Rounds down, so that a failing value never shows its threshold. The epsilon absorbs float error. */
 function toScore(fraction: number): number {
@@ -29,12 +30,7 @@ export function SignalBar({ label, value, threshold }: SignalBarProps): ReactEle
   const passMark = toScore(threshold);
   return (
     <View
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={score}
+      {...getProgressBarProps(label, score)}
       aria-valuetext={t`${score} out of 100. Needs ${passMark}.`}
       style={styles.signal}
     >
@@ -55,8 +51,8 @@ export function SignalBar({ label, value, threshold }: SignalBarProps): ReactEle
           })}
         </Text>
       </View>
-      <View style={styles.track}>
-        <View style={[styles.fill, isPassing && styles.passingFill, { width: `${score}%` }]} />
+      <View>
+        <ProgressTrack percent={score} color={isPassing ? 'success' : 'textSecondary'} />
         <View style={[styles.threshold, { start: `${passMark}%` }]} />
       </View>
     </View>
@@ -67,9 +63,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   signal: { gap: spacing.xs + 2 },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs + 2 },
   label: { flexGrow: 1, flexShrink: 1 },
-  track: { height: 6, borderRadius: radii.pill, backgroundColor: colors.border },
-  fill: { height: '100%', borderRadius: radii.pill, backgroundColor: colors.textSecondary },
-  passingFill: { backgroundColor: colors.success },
   threshold: {
     position: 'absolute',
     top: -3,

@@ -6,8 +6,9 @@ import { useWindowDimensions, View } from 'react-native';
 import { RecordImage } from '../../components/RecordImage';
 import { createThemedStyles } from '../../ui/createThemedStyles';
 import { Icon } from '../../ui/Icon';
-import { MAX_CONTENT_WIDTH, radii, spacing } from '../../ui/tokens';
+import { radii, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
+import { useContentWidth } from '../../ui/useContentWidth';
 import { ImageViewer } from './ImageViewer';
 
 const MAX_HEIGHT_RATIO = 0.48;
@@ -26,7 +27,7 @@ export function WorkImage({ recordId, title, aspectRatio }: WorkImageProps): Rea
   const styles = useStyles();
   const window = useWindowDimensions();
   const [isViewerOpen, setIsViewerOpen] = useState(false);
-  const availableWidth = Math.min(window.width, MAX_CONTENT_WIDTH) - 2 * spacing.margin;
+  const availableWidth = useContentWidth();
   const height = Math.min(availableWidth / aspectRatio, window.height * MAX_HEIGHT_RATIO);
   return (
     <>
