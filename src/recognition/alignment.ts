@@ -22,7 +22,7 @@ import { findVisibleRegion } from './visibleRegion';
 const INLIER_TOLERANCE = 0.5 / GRID_SIZE;
 const CONVERGED_SHIFT = 0.3 / GRID_SIZE;
 // A true match gains inliers as the view is rectified, so each pass demands more of them.
-const MIN_INLIER_COUNTS = [10, 35, 90];
+const MIN_INLIER_COUNTS = [10, 40, 105];
 // The outline of any framed picture earns up to about 115 inliers from a record that shows a frame
 // or a mat. An alignment needs this many, less a credit for agreeing in the middle of the view.
 const UNAMBIGUOUS_INLIER_COUNT = 150;
