@@ -73,7 +73,7 @@ async function renderScreenshot(
   screenshot: Screenshot,
   variant: string,
 ): Promise<string[]> {
-  const { name, scenario = name, interact } = screenshot;
+  const { name, scenario = name, interact, expectedError } = screenshot;
   const { page, errors } = await openApp(preview, { ...VARIANTS[variant], scenario });
   try {
     await interact?.(page);
@@ -87,7 +87,7 @@ async function renderScreenshot(
     if (variant === 'default') errors.push(...(await listAccessibilityViolations(page)));
   }
   await page.close();
-  return [...new Set(errors)];
+  return [...new Set(errors)].filter((error) => !expectedError?.test(error));
 }
 
 async function renderVariant(

@@ -6,6 +6,8 @@ export interface Screenshot {
   scenario?: string;
   /** Also rendered on a small phone, at the largest text size, in German and in Arabic. */
   isMain?: boolean;
+  /** The console error that the state logs by design. */
+  expectedError?: RegExp;
   /** Leads from the scenario to the state. A main state locates controls by test id, not by text. */
   interact?(page: Page): Promise<unknown>;
 }

@@ -86,8 +86,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
+    paddingVertical: spacing.sm,
   },
   texts: { flex: 1, gap: 2 },
-  signals: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.margin },
+  signals: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 });

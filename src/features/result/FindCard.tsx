@@ -74,7 +74,7 @@ export function FindCard({ scan, find, isNew }: FindCardProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm + 2 },
+  summary: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center' },
   texts: { flexShrink: 1, gap: 1 },
 });

@@ -97,7 +97,12 @@ const styles = StyleSheet.create({
     paddingStart: spacing.lg,
     paddingEnd: spacing.sm,
   },
-  museum: { flex: 1 },
+  museum: { flex: 1, paddingVertical: spacing.xs },
   link: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  claim: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  claim: {
+    gap: spacing.sm,
+    paddingTop: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.lg,
+  },
 });

@@ -13,7 +13,7 @@ import { Touchable } from '../../ui/Touchable';
 import { OutlinedPhoto } from './OutlinedPhoto';
 import { useContentWidth } from '../../ui/useContentWidth';
 
-const MIN_PANE_ASPECT_RATIO = 0.92;
+const MIN_PANE_ASPECT_RATIO = 1.05;
 const MAX_PANE_ASPECT_RATIO = 1.25;
 
 /** The user's photo beside the museum's image. */

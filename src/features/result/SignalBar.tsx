@@ -60,7 +60,7 @@ export function SignalBar({ label, value, threshold }: SignalBarProps): ReactEle
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  signal: { gap: spacing.xs + 2 },
+  signal: { gap: spacing.xs },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs + 2 },
   label: { flexGrow: 1, flexShrink: 1 },
   threshold: {
