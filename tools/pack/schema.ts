@@ -62,6 +62,8 @@ export const CATALOGUE_SCHEMA = `
   CREATE INDEX auction_sales_by_record ON auction_sales (record_id);
 `;
 
+/** Small pages waste less space at the end of each thumbnail of about 6 KB. */
 export const IMAGES_SCHEMA = `
+  PRAGMA page_size = 1024;
   CREATE TABLE record_images (record_id TEXT PRIMARY KEY, thumbnail BLOB NOT NULL, large_image BLOB);
 `;
