@@ -8,6 +8,7 @@ import { View } from 'react-native';
 
 import { createThemedStyles } from '../ui/createThemedStyles';
 import { Icon } from '../ui/Icon';
+import { TAB_LIST_ROLE } from '../ui/tabListRole';
 import { Text } from '../ui/Text';
 import { createTint } from '../ui/themes';
 import { radii, spacing } from '../ui/tokens';
@@ -28,7 +29,7 @@ function TabItems({ state, navigation, insets }: BottomTabBarProps): ReactElemen
   ];
   return (
     <View
-      role="tablist"
+      accessibilityRole={TAB_LIST_ROLE}
       style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}
     >
       {tabs.map(({ name, glyph, label }) => {

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { createThemedStyles } from './createThemedStyles';
+import { TAB_LIST_ROLE } from './tabListRole';
 import { Text } from './Text';
 import { radii, spacing } from './tokens';
 import { Touchable } from './Touchable';
@@ -21,7 +22,7 @@ export function SegmentedControl<Value extends string>({
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   return (
-    <View role="tablist" style={[styles.track, !isLargeText && styles.row]}>
+    <View accessibilityRole={TAB_LIST_ROLE} style={[styles.track, !isLargeText && styles.row]}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (

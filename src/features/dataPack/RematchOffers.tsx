@@ -38,9 +38,7 @@ function OfferRow({ scan, record }: { scan: Scan; record: RecordSnapshot }): Rea
     >
       <RecordImage recordId={record.id} contentFit="cover" style={styles.image} />
       <View style={styles.texts}>
-        <Text variant="workHeading" numberOfLines={2}>
-          {title}
-        </Text>
+        <Text variant="workHeading">{title}</Text>
         <Text variant="caption" color="textSecondary">
           {details}
         </Text>

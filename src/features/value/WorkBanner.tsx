@@ -25,7 +25,7 @@ export function WorkBanner({ record }: { record: ArtRecord }): ReactElement {
         style={[styles.image, { width: IMAGE_SIDE * Math.min(1, aspectRatio), aspectRatio }]}
       />
       <View style={styles.texts}>
-        <Text role="heading" variant="workHeading" numberOfLines={4}>
+        <Text role="heading" variant="workHeading">
           {getRecordTitle(record, i18n.locale)}
         </Text>
         <Text variant="caption" color="textSecondary">
