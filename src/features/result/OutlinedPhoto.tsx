@@ -1,5 +1,13 @@
 import { useLingui } from '@lingui/react/macro';
-import { Canvas, FilterMode, Image, MipmapMode, Path, useImage } from '@shopify/react-native-skia';
+import {
+  Canvas,
+  FilterMode,
+  Group,
+  Image,
+  MipmapMode,
+  Path,
+  useImage,
+} from '@shopify/react-native-skia';
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Easing, useReducedMotion, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -58,9 +66,11 @@ export function OutlinedPhoto({ scan, size }: { scan: Scan; size: Size }): React
     >
       <Canvas style={size}>
         <Image image={image} fit="fill" sampling={SMOOTH_SAMPLING} {...placement} />
-        {isMatch && corners && <Path {...outline} strokeWidth={4} color={overlayColors.backdrop} />}
         {isMatch && corners && (
-          <Path {...outline} strokeWidth={2} color={darkTheme.colors.success} />
+          <Group clip={placement}>
+            <Path {...outline} strokeWidth={4} color={overlayColors.backdrop} />
+            <Path {...outline} strokeWidth={2} color={darkTheme.colors.success} />
+          </Group>
         )}
       </Canvas>
     </View>
