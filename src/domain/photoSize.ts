@@ -1,3 +1,5 @@
+import type { Size } from './types';
+
 export type CameraSubject = 'painting' | 'label';
 
 /** Small print needs more pixels than the matcher does. */
@@ -7,11 +9,6 @@ const MAX_LONG_SIDE_PX: Record<CameraSubject, number> = { painting: 1280, label:
 export const MAX_IMPORT_PIXEL_COUNT = 64_000_000;
 
 export const JPEG_QUALITY = 0.85;
-
-export interface Size {
-  width: number;
-  height: number;
-}
 
 /** The size at which a photo is processed and stored. Never enlarges. */
 export function getPhotoSize({ width, height }: Size, subject: CameraSubject): Size {

@@ -1,7 +1,7 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
 import { LIKELY_MIN_LIKENESS } from '../domain/outcome';
-import type { Point } from '../domain/types';
+import type { Point, Size } from '../domain/types';
 import { alignRecord, type Alignment } from './alignment';
 import { INNER_REGION } from './embedding';
 import {
@@ -11,7 +11,6 @@ import {
   UNIT_SQUARE,
   type Homography,
   type Rectangle,
-  type Size,
 } from './homography';
 import { getImageSize } from './imageRenderer';
 import { containsPoint, getDistance } from './quad';

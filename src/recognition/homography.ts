@@ -1,4 +1,4 @@
-import type { Point } from '../domain/types';
+import type { Point, Size } from '../domain/types';
 
 /** A row-major 3 x 3 projective transform, in the element order that Skia uses. */
 export type Homography = readonly [
@@ -12,11 +12,6 @@ export type Homography = readonly [
   number,
   number,
 ];
-
-export interface Size {
-  width: number;
-  height: number;
-}
 
 export interface Rectangle extends Size, Point {}
 

@@ -1,7 +1,7 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
+import type { Size } from '../domain/types';
 import { toExactBuffer } from './arrayBuffers';
-import type { Size } from './homography';
 import { getImageSize, readPixels } from './imageRenderer';
 import { PhotoError } from './photoError';
 import type { SkiaApi } from './runtime';

@@ -8,13 +8,13 @@ import type {
   TileMode,
 } from '@shopify/react-native-skia';
 
+import type { Size } from '../domain/types';
 import {
   createScaling,
   invertHomography,
   mapUnitSquareTo,
   multiplyHomographies,
   type Homography,
-  type Size,
 } from './homography';
 import { getBounds, getMeanSides, projectUnitSquare } from './quad';
 import type { SkiaApi } from './runtime';

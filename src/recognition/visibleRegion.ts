@@ -1,4 +1,5 @@
-import { projectPoint, type Homography, type Rectangle, type Size } from './homography';
+import type { Size } from '../domain/types';
+import { projectPoint, type Homography, type Rectangle } from './homography';
 import { containsPoint } from './quad';
 
 const SAMPLE_COUNT = 20;

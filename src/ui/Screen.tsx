@@ -7,7 +7,7 @@ import { createThemedStyles } from './createThemedStyles';
 import { MAX_CONTENT_WIDTH, spacing } from './tokens';
 import { useTheme } from './useTheme';
 
-interface ScreenProps {
+interface ScreenLayoutProps {
   header?: ReactNode;
   /** Pinned below the content, above the keyboard and the home indicator. */
   footer?: ReactNode;
@@ -24,7 +24,7 @@ export function Screen({
   isScrollable = true,
   edges = ['top', 'bottom'],
   children,
-}: ScreenProps): ReactElement {
+}: ScreenLayoutProps): ReactElement {
   const styles = useStyles();
   const { isDark } = useTheme();
   const insets = useSafeAreaInsets();

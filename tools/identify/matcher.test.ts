@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 
-import { hangAtCenter, simulatePhoto } from '../../bench/recognition/simulatedPhoto';
+import { centerPainting, simulatePhoto } from '../../bench/recognition/simulatedPhoto';
 import type { Matcher } from '../../src/recognition/matcher';
 import { createTestMatcher, getSampleImagePath } from '../../test/support/testMatcher';
 
@@ -15,7 +15,7 @@ let gardenPhoto: Buffer;
 
 beforeAll(async () => {
   matcher = await createTestMatcher([GARDEN, ORGAN, MOUNTAIN]);
-  gardenPhoto = await simulatePhoto([hangAtCenter(GARDEN)]);
+  gardenPhoto = await simulatePhoto([centerPainting(GARDEN)]);
 });
 
 describe('a gallery photo', () => {
@@ -76,7 +76,7 @@ describe('a gallery photo', () => {
   });
 
   it('does not recognise a painting outside the index', async () => {
-    const photo = await simulatePhoto([hangAtCenter(UNINDEXED)]);
+    const photo = await simulatePhoto([centerPainting(UNINDEXED)]);
 
     expect(await matcher.identifyPhoto(photo)).toMatchObject({
       outcome: 'none',
@@ -85,7 +85,7 @@ describe('a gallery photo', () => {
   });
 
   it('keeps overlapping scans apart', async () => {
-    const photos = [await simulatePhoto([hangAtCenter(MOUNTAIN)]), gardenPhoto];
+    const photos = [await simulatePhoto([centerPainting(MOUNTAIN)]), gardenPhoto];
 
     const results = await Promise.all(photos.map((photo) => matcher.identifyPhoto(photo)));
 
@@ -109,7 +109,9 @@ describe('an unusual index', () => {
   });
 
   it('does not match a painting to a record that shares only its frame and wall', async () => {
-    const framedMatcher = await createTestMatcher([await simulatePhoto([hangAtCenter(MOUNTAIN)])]);
+    const framedMatcher = await createTestMatcher([
+      await simulatePhoto([centerPainting(MOUNTAIN)]),
+    ]);
 
     expect((await framedMatcher.identifyPhoto(gardenPhoto)).outcome).toBe('none');
   });

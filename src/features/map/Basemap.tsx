@@ -4,11 +4,12 @@ import { StyleSheet } from 'react-native';
 import { Extrapolation, interpolate, useDerivedValue } from 'react-native-reanimated';
 
 import { getWorldScale } from '../../domain/mercator';
+import type { Size } from '../../domain/types';
 import { TILE_EXTENT } from '../../pack/map/mapFormat';
 import { type MapColors, useMapColors } from './mapColors';
 import { type BasemapTile, useBasemapTiles } from './useBasemapTiles';
 import type { MapCamera } from './useMapCamera';
-import type { Size, Viewport } from './viewport';
+import type { Viewport } from './viewport';
 
 /** Paths reach 16 units past a tile. Water overlaps less than land, which hides the seams. */
 const WATER_OVERLAP = 8;

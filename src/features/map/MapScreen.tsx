@@ -6,7 +6,7 @@ import { type LayoutChangeEvent, StyleSheet, useWindowDimensions, View } from 'r
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { projectToWorld, wrapNear } from '../../domain/mercator';
-import type { Point } from '../../domain/types';
+import type { Point, Size } from '../../domain/types';
 import { useLocationFix } from '../../hooks/useLocationFix';
 import type { MapMuseum } from '../../pack/map/mapMuseum';
 import { useServices } from '../../services/services';
@@ -26,7 +26,6 @@ import { useLocateUser } from './useLocateUser';
 import { useMapCamera } from './useMapCamera';
 import { type MapFilter, useMapContent } from './useMapContent';
 import { useNearbyList } from './useNearbyList';
-import type { Size } from './viewport';
 
 const CITY_ZOOM = 12.5;
 const MUSEUM_ZOOM = 16;

@@ -2,9 +2,10 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import { projectToCoordinates, projectToWorld } from '../../domain/mercator';
+import type { Size } from '../../domain/types';
 import { mapStateSetting } from '../../store/mapState';
 import { useAppStore } from '../../store/StoreProvider';
-import { type CameraPosition, clampCamera, type Size } from './viewport';
+import { type CameraPosition, clampCamera } from './viewport';
 
 /** The Atlantic, with Europe, Africa and the Americas' east in view. The zoom is the minimum. */
 const WORLD_REGION = { lat: 20, lon: -25, zoom: 0 };

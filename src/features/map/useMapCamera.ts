@@ -10,14 +10,8 @@ import {
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { getWorldScale } from '../../domain/mercator';
-import type { Point } from '../../domain/types';
-import {
-  type CameraPosition,
-  clampCamera,
-  getViewport,
-  type Size,
-  type Viewport,
-} from './viewport';
+import type { Point, Size } from '../../domain/types';
+import { type CameraPosition, clampCamera, getViewport, type Viewport } from './viewport';
 
 const FLIGHT_DURATION_MS = 380;
 const MOMENTUM_DURATION_MS = 1000;

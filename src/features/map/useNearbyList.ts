@@ -1,13 +1,13 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import { projectToCoordinates, projectToWorld, wrapNear } from '../../domain/mercator';
-import type { Coordinates } from '../../domain/types';
+import type { Coordinates, Size } from '../../domain/types';
 import { usePack } from '../../hooks/PackProvider';
 import { listMapMuseums, type MapMuseum } from '../../pack/map/mapMuseum';
 import { listMarkers } from '../../pack/map/markers';
 import { listNearestMuseums, sortByDistance } from '../../pack/map/nearestMuseums';
 import { NEARBY_LIMIT } from './mapQueries';
-import { type CameraPosition, containsPoint, getVisibleBounds, type Size } from './viewport';
+import { type CameraPosition, containsPoint, getVisibleBounds } from './viewport';
 
 /** Above a country or a continent, the distance from the map's centre means nothing. */
 const MIN_CENTER_ORIGIN_ZOOM = 8;

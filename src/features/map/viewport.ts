@@ -1,5 +1,5 @@
 import { getWorldScale, WORLD_SIZE, type WorldBounds } from '../../domain/mercator';
-import type { Point } from '../../domain/types';
+import type { Point, Size } from '../../domain/types';
 import { MAX_ZOOM } from '../../pack/map/mapFormat';
 
 /** Query bounds snap outwards to a grid of this many screen points, so a pan seldom changes them. */
@@ -13,11 +13,6 @@ const ZOOM_STEP = 0.5;
 export const MIN_CITY_ZOOM = 11;
 /** Below it, clusters split this much later, which leaves room for the basemap and city names. */
 const OVERVIEW_CLUSTER_DELAY = 0.5;
-
-export interface Size {
-  width: number;
-  height: number;
-}
 
 /** The centre of the map in world coordinates, and its zoom. */
 export interface CameraPosition extends Point {

@@ -13,7 +13,7 @@ import { View } from 'react-native';
 import { Easing, useReducedMotion, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import type { Scan } from '../../domain/collection';
-import type { Size } from '../../domain/photoSize';
+import type { Size } from '../../domain/types';
 import { usePhotoUri } from '../../store/photos';
 import { darkTheme } from '../../ui/themes';
 import { overlayColors, radii } from '../../ui/tokens';

@@ -1,12 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import Gavel from 'lucide-react-native/icons/gavel';
 import Globe from 'lucide-react-native/icons/globe';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
 import ScanText from 'lucide-react-native/icons/scan-text';
-import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 
+import { useWorkActions } from '../../hooks/useWorkActions';
 import { ActionBar } from '../../ui/ActionBar';
 import { Button } from '../../ui/Button';
 
@@ -24,22 +22,7 @@ export function WorkActions({ scanId, recordId, showsAskFirst }: WorkActionsProp
     glyph: ScanText,
     onPress: () => navigation.navigate('LabelCheck', { scanId }),
   };
-  const ask = {
-    label: t`Ask`,
-    glyph: MessageCircle,
-    onPress: () => navigation.navigate('Ask', { recordId, scanId }),
-  };
-  const value = {
-    label: t`Value`,
-    glyph: Gavel,
-    onPress: () => navigation.navigate('Value', { recordId }),
-  };
-  const share = {
-    label: t`Share`,
-    glyph: Share,
-    onPress: () =>
-      navigation.navigate('ShareCard', { subject: { kind: 'work', recordId, scanId } }),
-  };
+  const { ask, value, share } = useWorkActions(recordId, scanId);
   return (
     <ActionBar actions={showsAskFirst ? [ask, label, value, share] : [label, ask, value, share]} />
   );

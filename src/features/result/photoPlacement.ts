@@ -1,5 +1,4 @@
-import type { Size } from '../../domain/photoSize';
-import type { Point, Quad } from '../../domain/types';
+import type { Point, Quad, Size } from '../../domain/types';
 import {
   createScaling,
   invertHomography,

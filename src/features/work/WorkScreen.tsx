@@ -1,9 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { useNavigation } from '@react-navigation/native';
-import Gavel from 'lucide-react-native/icons/gavel';
 import ImageOff from 'lucide-react-native/icons/image-off';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
-import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,6 +8,7 @@ import { LoadErrorState } from '../../components/LoadErrorState';
 import { getRecordTitle } from '../../domain/catalogue';
 import type { Find } from '../../domain/collection';
 import { useRecord } from '../../hooks/useCatalogue';
+import { useWorkActions } from '../../hooks/useWorkActions';
 import { isolateText } from '../../i18n/isolateText';
 import { joinDetails } from '../../i18n/joinDetails';
 import type { ScreenProps } from '../../navigation/routes';
@@ -36,30 +33,8 @@ interface WorkActionsProps {
 }
 
 function WorkActions({ recordId, scanId }: WorkActionsProps): ReactElement {
-  const { t } = useLingui();
-  const navigation = useNavigation();
-  return (
-    <ActionBar
-      actions={[
-        {
-          label: t`Ask`,
-          glyph: MessageCircle,
-          onPress: () => navigation.navigate('Ask', { recordId, scanId }),
-        },
-        {
-          label: t`Value`,
-          glyph: Gavel,
-          onPress: () => navigation.navigate('Value', { recordId }),
-        },
-        {
-          label: t`Share`,
-          glyph: Share,
-          onPress: () =>
-            navigation.navigate('ShareCard', { subject: { kind: 'work', recordId, scanId } }),
-        },
-      ]}
-    />
-  );
+  const { ask, value, share } = useWorkActions(recordId, scanId);
+  return <ActionBar actions={[ask, value, share]} />;
 }
 
 function WorkCaption({ title, record }: { title: string; record: DisplayedRecord }): ReactElement {
