@@ -1,6 +1,8 @@
 import { existsSync, mkdirSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { createDirectory } from '../../test/support/exportDirectory';
+import { buildPack } from '../pack/buildPack';
 import { formatCoverage } from './coverage';
 import { createImage, FakeSources } from './testing/FakeSources';
 import { describePainting, describeStatement } from './testing/wikidataGraph';
@@ -26,6 +28,16 @@ describe('a full import', () => {
     const firstTexts = sources.readExportTexts();
     await sources.runImport();
     expect(sources.readExportTexts()).toEqual(firstTexts);
+  });
+
+  it('writes exports that build into a pack', async () => {
+    await sources.runImport();
+    const { manifest } = await buildPack({
+      exportsDirectory: sources.outputDirectory,
+      outputDirectory: createDirectory(),
+      cacheDirectory: createDirectory(),
+    });
+    expect(manifest).toMatchObject({ recordCount: 5, checklistCount: 1 });
   });
 
   it('downloads no image twice', async () => {
