@@ -44,6 +44,16 @@ def add_frame(rng: Generator, painting: Image, border: int, is_oval: bool) -> Im
     return framed
 
 
+def add_ornament(rng: Generator, framed: Image, border: int) -> Image:
+    """Texture the `border` pixels around a framed painting, as carving or a patterned wall does."""
+    height, width = framed.shape[:2]
+    grain = int(rng.integers(2, 9))
+    relief = rng.normal(128, rng.uniform(10, 45), (height // grain, width // grain)).clip(0, 255)
+    shading = cv2.cvtColor(cv2.resize(relief.astype(np.uint8), (width, height)), cv2.COLOR_GRAY2RGB)
+    shading[border:-border, border:-border] = 128
+    return cv2.multiply(framed, shading, scale=1 / 128)
+
+
 def sample_smooth_field(rng: Generator, low: float, high: float, size: int) -> Image:
     knots: Image = rng.uniform(low, high, (3, 3, 1)) * rng.uniform(0.97, 1.03, (3, 3, 3))
     return cv2.resize(knots.astype(np.float32), (size, size))
@@ -88,6 +98,64 @@ def add_bright_reflection(rng: Generator, view: Image) -> Image:
             cv2.line(light, (left, y), (right, y), (0, 0, 0), int(rng.integers(1, 3)))
     blurred = cv2.GaussianBlur(light, (5, 5), rng.uniform(0.4, 1.2))
     return cv2.addWeighted(view, rng.uniform(0.35, 0.9), blurred, 1, rng.uniform(0, 40))
+
+
+def add_scene_reflection(rng: Generator, view: Image, scene: Image) -> Image:
+    """Mirror `scene`, such as the opposite wall, in the glass in front of a uint8 `view`."""
+    reflection = cv2.GaussianBlur(cv2.resize(scene, view.shape[1::-1]), (5, 5), rng.uniform(0.4, 2))
+    return cv2.addWeighted(view, rng.uniform(0.6, 1), reflection, rng.uniform(0.08, 0.4), 0)
+
+
+def add_visitor(rng: Generator, view: Image) -> Image:
+    """Hide the lower part of a uint8 `view` behind a head and shoulders."""
+    size = len(view)
+    radius = int(size * rng.uniform(0.07, 0.16))
+    x, y = int(rng.integers(size)), int(size * rng.uniform(0.55, 1))
+    hair, clothes = rng.uniform(10, 200, (2, 1)) * rng.uniform(0.6, 1.2, (2, 3))
+    occluded = cv2.circle(view.copy(), (x, y), radius, hair.tolist(), -1)
+    axes = (2 * radius, 3 * radius)
+    return cv2.ellipse(occluded, (x, y + 4 * radius), axes, 0, 0, 360, clothes.tolist(), -1)
+
+
+def add_motion_blur(rng: Generator, view: Image) -> Image:
+    """Smear `view` along a line of up to a ninth of its side."""
+    radius = int(rng.integers(1, len(view) // 18 + 1))
+    angle = rng.uniform(0, np.pi)
+    x, y = round(radius * np.cos(angle)), round(radius * np.sin(angle))
+    kernel = np.zeros((2 * radius + 1, 2 * radius + 1), np.float32)
+    cv2.line(kernel, (radius - x, radius - y), (radius + x, radius + y), (1,))
+    return cv2.filter2D(view, -1, kernel / kernel.sum())
+
+
+def add_obstructions(rng: Generator, view: Image, scene: Image, frequency: float) -> Image:
+    """Apply each effect that hides part of a uint8 `view`; `frequency` scales their chances."""
+    if rng.random() < 0.25 * frequency:
+        view = add_veiling_glare(rng, view)
+    if rng.random() < 0.3 * frequency:
+        view = add_bright_reflection(rng, view)
+    if rng.random() < 0.2 * frequency:
+        view = add_scene_reflection(rng, view, scene)
+    if rng.random() < 0.08 * frequency:
+        view = add_visitor(rng, view)
+    if rng.random() < 0.15 * frequency:
+        view = add_motion_blur(rng, view)
+    return view
+
+
+def cut_out_object(rng: Generator, painting: Image) -> tuple[Image, Image]:
+    """Cut an irregular object from `painting`; return it on a wall and on a studio background."""
+    extent = np.array(painting.shape[1::-1])
+    angles = np.linspace(0, 2 * np.pi, rng.integers(5, 14), endpoint=False) + rng.random()
+    offsets = np.stack([np.cos(angles), np.sin(angles)], 1) * rng.uniform(
+        0.5, 1.2, (len(angles), 1)
+    )
+    outline = ((offsets + 1) * extent / 2).astype(np.int32)
+    mask = cv2.fillPoly(np.zeros_like(painting), [outline], (1, 1, 1))
+    wall, studio = np.array([sample_neutral_color(rng), [rng.uniform(170, 255)] * 3]).clip(0, 255)
+    return (
+        np.where(mask, painting, wall.astype(np.uint8)),
+        np.where(mask, painting, studio.astype(np.uint8)),
+    )
 
 
 def stretch_contrast(rng: Generator, view: Image) -> Image:

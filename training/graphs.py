@@ -13,6 +13,7 @@ from vocabulary import CENTROID_COUNT, SIGNATURE_BIT_COUNT, Vocabulary
 VIEW_SIZE = 160
 GRID_SIZE = VIEW_SIZE // DESCRIPTOR_STRIDE
 CELL_COUNT = GRID_SIZE**2
+RELIABLE_BIT_COUNT = 20
 NEAREST_CENTROID_COUNT = 4
 # Pairs of centroid ranks, in descending order of the chance that a record's cell has that word.
 PROBED_RANKS = sorted(
@@ -46,18 +47,32 @@ def list_top_indices(scores: tf.Tensor, count: int, axis: int) -> list[tf.Tensor
     return [tf.cast(tf.squeeze(key, axis), tf.int32) % INDEX_RANGE for key in top_keys]
 
 
+def pack_bits(bits: tf.Tensor) -> tf.Tensor:
+    """Turn each row of 32 booleans into one int32."""
+    # The last bit's value is negative, so the sum is the bit pattern as a two's complement int32.
+    bit_values = (np.uint32(1) << np.arange(SIGNATURE_BIT_COUNT, dtype=np.uint32)).view(np.int32)
+    return tf.reduce_sum(tf.cast(bits, tf.int32) * bit_values, 1)
+
+
+def select_reliable_bits(components: tf.Tensor) -> tf.Tensor:
+    """Mark the `RELIABLE_BIT_COUNT` components of each row whose signs noise flips least often."""
+    magnitudes = tf.abs(components)
+    # A steep ramp in place of a comparison, which TFLite does not vectorize.
+    is_exceeded = tf.clip_by_value((magnitudes[:, None] - magnitudes[:, :, None]) * 1e6, 0, 1)
+    return tf.reduce_sum(is_exceeded, 2) < RELIABLE_BIT_COUNT
+
+
 def assign_words(vocabulary: Vocabulary, descriptors: tf.Tensor) -> tf.Tensor:
-    """Return, for each cell, its words in the order of `PROBED_RANKS` and then its signature."""
+    """Return each cell's words in the order of `PROBED_RANKS`, its signature, and a bit mask."""
     centered = descriptors - vocabulary.mean
     first, second = (
         list_top_indices(tf.matmul(centered, codebook), NEAREST_CENTROID_COUNT, axis=1)
         for codebook in vocabulary.codebooks
     )
     words = [first[i] * CENTROID_COUNT + second[j] for i, j in PROBED_RANKS]
-    bits = tf.cast(tf.matmul(centered, vocabulary.signature_axes) > 0, tf.int32)
-    # The last bit's value is negative, so the sum is the bit pattern as a two's complement int32.
-    bit_values = (np.uint32(1) << np.arange(SIGNATURE_BIT_COUNT, dtype=np.uint32)).view(np.int32)
-    return tf.stack([*words, tf.reduce_sum(bits * bit_values, 1)], 1)
+    components = tf.matmul(centered, vocabulary.signature_axes)
+    signature, mask = pack_bits(components > 0), pack_bits(select_reliable_bits(components))
+    return tf.stack([*words, signature, mask], 1)
 
 
 def remove_mean(descriptors: tf.Tensor) -> tf.Tensor:

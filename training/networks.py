@@ -19,6 +19,12 @@ def apply_convolution(features: KerasTensor, channel_count: int, stride: int = 1
     return ops.relu(normalization(convolution(features)))
 
 
+def apply_residual_blocks(features: KerasTensor, block_count: int) -> KerasTensor:
+    for _ in range(block_count):
+        features = features + apply_convolution(features, features.shape[-1])
+    return features
+
+
 def project_to_unit_sphere(features: KerasTensor) -> KerasTensor:
     """Centre each dimension, so that unrelated inputs have a cosine near 0, and L2-normalize."""
     centered = layers.BatchNormalization(momentum=BATCH_NORM_MOMENTUM, center=False, scale=False)(
@@ -48,8 +54,7 @@ def build_descriptor_network(height: int, width: int) -> keras.Model:
     features = normalize_local_contrast(images, window_size=5)
     for channel_count in (16, 32, 64):
         features = apply_convolution(features, channel_count, stride=2)
-    features = apply_convolution(features, 64)
-    features = features + apply_convolution(features, 64)
+    features = apply_residual_blocks(apply_convolution(features, 64), block_count=2)
     features = layers.Conv2D(DESCRIPTOR_LENGTH, 1, use_bias=False)(features)
     return keras.Model(images, project_to_unit_sphere(features), name="descriptor")
 
@@ -57,8 +62,9 @@ def build_descriptor_network(height: int, width: int) -> keras.Model:
 def build_embedding_network() -> keras.Model:
     """Map a rectified canvas to one unit vector."""
     images = keras.Input((EMBEDDING_INPUT_SIZE, EMBEDDING_INPUT_SIZE, 3))
-    features = normalize_local_contrast(images, window_size=9)
-    for channel_count, stride in ((24, 2), (48, 2), (96, 2), (96, 1), (128, 2)):
-        features = apply_convolution(features, channel_count, stride)
+    features = normalize_local_contrast(images, window_size=3)
+    for channel_count in (16, 48, 96):
+        features = apply_convolution(features, channel_count, stride=2)
+    features = apply_convolution(apply_residual_blocks(features, block_count=2), 128, stride=2)
     features = layers.Dense(EMBEDDING_LENGTH, use_bias=False)(layers.Flatten()(features))
     return keras.Model(images, project_to_unit_sphere(features), name="embedding")

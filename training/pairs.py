@@ -9,9 +9,10 @@ from numpy.random import Generator
 from numpy.typing import NDArray
 
 from augmentation import (
-    add_bright_reflection,
     add_frame,
-    add_veiling_glare,
+    add_obstructions,
+    add_ornament,
+    cut_out_object,
     render_photo,
     render_reference,
     sample_log_uniform,
@@ -27,6 +28,8 @@ DESCRIPTOR_VIEW_SIZE = 112
 EMBEDDING_SOURCE_SIDE = 144
 FRAME_BORDER = 48
 QUERIES_PER_PAIR = 56
+# In pixels. With a small shift, the network would locate a cell by its distance from the padding.
+MAX_VIEW_SHIFT = 32
 LOOKALIKE_COUNT = 12
 LOOKALIKE_GROUP_SIZE = 4
 
@@ -87,21 +90,42 @@ def project_points(homography: Matrix, points: Matrix) -> Matrix:
     return np.asarray(cv2.perspectiveTransform(points[None], homography)[0], np.float64)
 
 
-def sample_descriptor_pair(rng: Generator, painting: Image) -> DescriptorPair:
+def sample_window(rng: Generator, image: Image, min_side: int) -> tuple[slice, slice]:
+    """Return the rows and columns of a part of `image`, at least `min_side` long where possible."""
+    shape = np.array(image.shape[:2])
+    extent = rng.integers(np.minimum(min_side, shape), shape + 1)
+    start = rng.integers(0, shape - extent + 1)
+    rows, columns = map(slice, start, start + extent)
+    return rows, columns
+
+
+def extend_edges(image: Image, rows: slice, columns: slice) -> Image:
+    """Replace all but a window of `image` by its edge pixels, as the app pads a close-up."""
+    height, width = image.shape[:2]
+    padding = (rows.start, height - rows.stop, columns.start, width - columns.stop)
+    return cv2.copyMakeBorder(image[rows, columns], *padding, cv2.BORDER_REPLICATE)
+
+
+def sample_descriptor_pair(rng: Generator, painting: Image, scene: Image) -> DescriptorPair:
     painting = sample_variant(rng, painting)
+    if rng.random() < 0.2:
+        painting = painting[sample_window(rng, painting, min_side=64)]
     size, extent = DESCRIPTOR_VIEW_SIZE, np.array(painting.shape[1::-1])
     scale = sample_log_uniform(rng, 0.9, 1.7)
     center = extent / 2 + rng.uniform(-1, 1, 2) * np.maximum(extent - size * scale + 16, 0) / 2
     centering = build_translation(-(size - 1) / 2, -(size - 1) / 2)
     placement = build_translation(*center) @ np.diag([scale, scale, 1])
     reference_to_painting = placement @ centering
-    shift = build_translation(*rng.uniform(-12, 12, 2))
+    shift = build_translation(*rng.uniform(-MAX_VIEW_SHIFT, MAX_VIEW_SHIFT, 2))
     photo_to_painting = placement @ shift @ sample_viewpoint(rng) @ centering
 
     is_oval = rng.random() < 0.1
     padding = build_translation(FRAME_BORDER, FRAME_BORDER)
     framed = add_frame(rng, painting, FRAME_BORDER, is_oval)
+    if rng.random() < 0.4:
+        framed = add_ornament(rng, framed, FRAME_BORDER)
     photo = warp_view(framed, padding @ photo_to_painting, size)
+    window = sample_window(rng, photo, min_side=40 if rng.random() < 0.3 else size)
     if is_oval or rng.random() < 0.15:
         framed = add_frame(rng, painting, FRAME_BORDER, is_oval)
         reference = warp_view(framed, padding @ reference_to_painting, size)
@@ -117,9 +141,15 @@ def sample_descriptor_pair(rng: Generator, painting: Image) -> DescriptorPair:
     positions = (on_reference - cell_center) / DESCRIPTOR_STRIDE
     radius = np.linalg.norm(on_painting / extent * 2 - 1, 2 if is_oval else np.inf, axis=1)
     is_visible = (radius < 0.98) & ((positions >= 0) & (positions < cell_count - 1)).all(1)
+    is_in_window = np.zeros((size, size), bool)
+    is_in_window[window] = True
+    is_visible &= is_in_window[np.ix_(axis.astype(int), axis.astype(int))].ravel()
     cells = rng.permutation(np.flatnonzero(is_visible))[:QUERIES_PER_PAIR]
+    if rng.random() < 0.2:
+        reference = stretch_contrast(rng, reference)
+    photo = add_obstructions(rng, photo, scene, frequency=0.4)
     return DescriptorPair(
-        photo=render_photo(rng, photo, max_blur_sigma=2.2),
+        photo=extend_edges(render_photo(rng, photo, max_blur_sigma=2.2), *window),
         reference=render_reference(rng, reference),
         photo_cells=cells.astype(np.int32),
         reference_positions=positions[cells].astype(np.float32),
@@ -147,7 +177,9 @@ def sample_crop(rng: Generator) -> Matrix:
     return build_translation(*center) @ np.diag([*half_extent, 1])
 
 
-def sample_embedding_pair(rng: Generator, painting: Image, crop: Matrix) -> tuple[Image, Image]:
+def sample_embedding_pair(
+    rng: Generator, painting: Image, scene: Image, crop: Matrix
+) -> tuple[Image, Image]:
     """Return a rectified photo, with a residual alignment error, and the reference's same crop."""
     size, (height, width) = EMBEDDING_INPUT_SIZE, painting.shape[:2]
     view_to_unit = build_translation(1 / size - 1, 1 / size - 1) @ np.diag([2 / size, 2 / size, 1])
@@ -155,16 +187,16 @@ def sample_embedding_pair(rng: Generator, painting: Image, crop: Matrix) -> tupl
     error = rng.normal(0, 0.03 * rng.uniform(0.2, 1), (3, 3))
     error[2, 2] = 0
     border = FRAME_BORDER // 2
-    framed = add_frame(rng, painting, border, is_oval=rng.random() < 0.1)
+    exhibited, catalogued = cut_out_object(rng, painting) if rng.random() < 0.05 else [painting] * 2
+    framed = add_frame(rng, exhibited, border, is_oval=rng.random() < 0.1)
     unit_to_framed = build_translation(border, border) @ unit_to_painting @ (np.eye(3) + error)
     photo = warp_view(framed, unit_to_framed @ view_to_unit, size)
-    reference = warp_view(painting, unit_to_painting @ view_to_unit, size)
+    reference = warp_view(catalogued, unit_to_painting @ view_to_unit, size)
     if rng.random() < 0.4:
         reference = stretch_contrast(rng, reference)
-    if rng.random() < 0.25:
-        photo = add_veiling_glare(rng, photo)
-    if rng.random() < 0.3:
-        photo = add_bright_reflection(rng, photo)
+    photo = add_obstructions(rng, photo, scene, frequency=1)
+    # Some catalogue images are gallery photos themselves.
+    reference = add_obstructions(rng, reference, scene[::-1], frequency=0.08)
     return render_photo(rng, photo, max_blur_sigma=1.6), render_reference(rng, reference)
 
 
@@ -181,6 +213,7 @@ def sample_embedding_batch(
         group = rng.permutation(lookalikes[rng.integers(len(paintings))][1:])
         for index in [rng.integers(len(paintings)), *group[: LOOKALIKE_GROUP_SIZE - 1]]:
             variant = sample_variant(np.random.default_rng(variant_seed), paintings[index])
-            pairs[int(index)] = sample_embedding_pair(rng, variant, crop)
+            scene = paintings[int(rng.integers(len(paintings)))]
+            pairs[int(index)] = sample_embedding_pair(rng, variant, scene, crop)
     photos, references = zip(*list(pairs.values())[:pair_count], strict=True)
     return np.stack(photos + references)

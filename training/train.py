@@ -1,9 +1,9 @@
 """Train the descriptor network or the embedding network."""
 
 import argparse
-import math
 import time
 from collections.abc import Callable, Iterator, Sequence
+from concurrent.futures import ThreadPoolExecutor
 from pathlib import Path
 from typing import Any
 
@@ -17,6 +17,7 @@ from numpy.typing import NDArray
 import pairs
 from losses import compute_descriptor_loss, compute_embedding_loss
 from networks import DESCRIPTOR_STRIDE, build_descriptor_network, build_embedding_network
+from optimizer import Optimizer
 from paintings import load_paintings
 
 # The network's input, followed by the loss function's other arguments.
@@ -24,7 +25,7 @@ Batch = tuple[NDArray[Any], ...]
 
 DESCRIPTOR_PAIR_COUNT = 16
 EMBEDDING_PAIR_COUNT = 96
-PEAK_LEARNING_RATE = 3e-3
+PEAK_LEARNING_RATE = 7e-3
 WARMUP_STEP_COUNT = 100
 CHECKPOINT_INTERVAL_STEPS = 200
 
@@ -33,8 +34,11 @@ def generate_descriptor_batches(rng: Generator, directories: Sequence[Path]) -> 
     paintings = load_paintings(directories, pairs.DESCRIPTOR_SOURCE_SIDE)
     side = pairs.DESCRIPTOR_VIEW_SIZE // DESCRIPTOR_STRIDE
     while True:
-        indices = rng.choice(len(paintings), DESCRIPTOR_PAIR_COUNT, replace=False)
-        batch = [pairs.sample_descriptor_pair(rng, paintings[index]) for index in indices]
+        indices = rng.choice(len(paintings), (DESCRIPTOR_PAIR_COUNT, 2), replace=False)
+        batch = [
+            pairs.sample_descriptor_pair(rng, paintings[subject], paintings[scene])
+            for subject, scene in indices
+        ]
         query_counts = [len(pair.photo_cells) for pair in batch]
         first_cells = np.repeat(np.arange(len(batch)) * side**2, query_counts)
         positions = np.concatenate([pair.reference_positions for pair in batch])
@@ -55,6 +59,16 @@ def generate_embedding_batches(rng: Generator, directories: Sequence[Path]) -> I
         yield (pairs.sample_embedding_batch(rng, paintings, lookalikes, EMBEDDING_PAIR_COUNT),)
 
 
+def prefetch_batches(batches: Iterator[Batch]) -> Iterator[Batch]:
+    """Generate the next batch on a second thread while the current one trains."""
+    with ThreadPoolExecutor(max_workers=1) as executor:
+        pending = executor.submit(batches.__next__)
+        while True:
+            batch = pending.result()
+            pending = executor.submit(batches.__next__)
+            yield batch
+
+
 def train_network(
     network: keras.Model,
     compute_loss: Callable[..., tf.Tensor],
@@ -63,24 +77,22 @@ def train_network(
     weights_path: Path,
 ) -> None:
     """Anneal the learning rate to zero over `duration_seconds`, saving checkpoints on the way."""
-    optimizer = keras.optimizers.AdamW(PEAK_LEARNING_RATE, weight_decay=0.05)
-    optimizer.exclude_from_weight_decay(var_names=["gamma", "beta"])
+    optimizer = Optimizer(network.trainable_weights)
 
     def run_step(images: tf.Tensor, *labels: tf.Tensor) -> tf.Tensor:
         with tf.GradientTape() as tape:
             loss = compute_loss(network(images, training=True), *labels)
-        optimizer.apply(tape.gradient(loss, network.trainable_weights), network.trainable_weights)
+        optimizer.minimize_loss(loss, tape)
         return loss
 
     run_compiled_step = tf.function(run_step, reduce_retracing=True)
     start_time, losses = time.monotonic(), []
-    for step, batch in enumerate(batches, 1):
+    for step, batch in enumerate(prefetch_batches(batches), 1):
         progress = (time.monotonic() - start_time) / duration_seconds
         if progress >= 1:
             break
         warmup = min(1, step / WARMUP_STEP_COUNT)
-        annealing = (1 + math.cos(math.pi * progress)) / 2
-        optimizer.learning_rate = PEAK_LEARNING_RATE * warmup * annealing
+        optimizer.set_learning_rate(PEAK_LEARNING_RATE * warmup * (1 - progress))
         losses.append(float(run_compiled_step(*batch)))
         if step % CHECKPOINT_INTERVAL_STEPS == 0:
             mean_loss = np.mean(losses[-CHECKPOINT_INTERVAL_STEPS:])
@@ -96,7 +108,6 @@ def main() -> None:
     parser.add_argument("--weights-dir", type=Path, required=True)
     parser.add_argument("--minutes", type=float, required=True)
     parser.add_argument("--threads", type=int, default=1)
-    parser.add_argument("--resume", action="store_true", help="start from the saved weights")
     arguments = parser.parse_args()
 
     cv2.setNumThreads(1)
@@ -115,8 +126,6 @@ def main() -> None:
         batches = generate_embedding_batches(rng, arguments.image_dirs)
     arguments.weights_dir.mkdir(parents=True, exist_ok=True)
     weights_path = arguments.weights_dir / f"{arguments.network}.weights.h5"
-    if arguments.resume:
-        network.load_weights(weights_path)
     train_network(network, compute_loss, batches, arguments.minutes * 60, weights_path)
 
 

@@ -18,9 +18,10 @@ Vectors = NDArray[np.float32]
 CENTROID_COUNT = 512
 WORD_DIMENSION_COUNT = 24
 SIGNATURE_BIT_COUNT = 32
-VIEW_COUNT = 2400
+PAIR_COUNT = 3000
 CELL_SAMPLE_STRIDE = 3
-BATCH_SIZE = 24
+# A share of the mean variance; keeps an axis that the network does not use from being stretched.
+NOISE_FLOOR = 0.02
 CLUSTERING_ITERATION_COUNT = 15
 
 
@@ -33,16 +34,34 @@ class Vocabulary:
     signature_axes: Vectors
 
 
-def sample_descriptors(rng: Generator, paintings: Sequence[Image], weights_path: Path) -> Vectors:
+def sample_descriptors(
+    rng: Generator, paintings: Sequence[Image], weights_path: Path
+) -> tuple[Vectors, Vectors]:
+    """Return descriptors of reference cells, and differences between corresponding cells."""
     size = pairs.DESCRIPTOR_VIEW_SIZE
     network = build_descriptor_network(size, size)
     network.load_weights(weights_path)
-    samples = []
-    for indices in rng.choice(len(paintings), (VIEW_COUNT // BATCH_SIZE, BATCH_SIZE)):
-        views = [pairs.sample_descriptor_pair(rng, paintings[index]).reference for index in indices]
-        descriptors = network.predict_on_batch(np.stack(views)).reshape(-1, DESCRIPTOR_LENGTH)
-        samples.append(descriptors[::CELL_SAMPLE_STRIDE])
-    return np.concatenate(samples)
+    samples, differences = [], []
+    for subject, scene in rng.choice(len(paintings), (PAIR_COUNT, 2)):
+        pair = pairs.sample_descriptor_pair(rng, paintings[subject], paintings[scene])
+        photo, reference = network.predict_on_batch(np.stack([pair.photo, pair.reference]))
+        columns, rows = np.rint(pair.reference_positions).astype(int).T
+        samples.append(reference.reshape(-1, DESCRIPTOR_LENGTH)[::CELL_SAMPLE_STRIDE])
+        differences.append(
+            photo.reshape(-1, DESCRIPTOR_LENGTH)[pair.photo_cells] - reference[rows, columns]
+        )
+    return np.concatenate(samples), np.concatenate(differences)
+
+
+def fit_discriminant_axes(samples: Vectors, differences: Vectors) -> Vectors:
+    """Return axes, as columns, in descending order of the variance of `samples` over the noise's.
+
+    The noise is `differences`, which has the same variance along every axis.
+    """
+    noise_variances, noise_axes = np.linalg.eigh(np.cov(differences.T))
+    whitening = noise_axes / np.sqrt(noise_variances + NOISE_FLOOR * noise_variances.mean())
+    principal_axes = np.linalg.eigh(np.cov((samples @ whitening).T)).eigenvectors[:, ::-1]
+    return np.asarray(whitening @ principal_axes, np.float32)
 
 
 def fit_centroids(rng: Generator, samples: Vectors) -> Vectors:
@@ -58,14 +77,14 @@ def fit_centroids(rng: Generator, samples: Vectors) -> Vectors:
 
 
 def fit_vocabulary(paintings: Sequence[Image], weights_path: Path) -> Vocabulary:
-    """Quantize the leading principal components into words, and the next ones into signatures.
+    """Quantize the most discriminant components into words, and the next ones into signatures.
 
     The two sets of components are uncorrelated, so a signature tells apart cells of one word.
     """
     rng = np.random.default_rng(0)
-    samples = sample_descriptors(rng, paintings, weights_path)
+    samples, differences = sample_descriptors(rng, paintings, weights_path)
     mean = samples.mean(0)
-    axes = np.linalg.eigh(np.cov(samples.T)).eigenvectors[:, ::-1].astype(np.float32)
+    axes = fit_discriminant_axes(samples, differences)
     word_axes, remaining_axes = np.split(axes, [WORD_DIMENSION_COUNT], axis=1)
     centered: Vectors = samples - mean
     first, second = (

@@ -15,6 +15,8 @@ export type Homography = readonly [
 
 export interface Rectangle extends Size, Point {}
 
+export const IDENTITY: Homography = [1, 0, 0, 0, 1, 0, 0, 0, 1];
+
 export const UNIT_SQUARE: Rectangle = { x: 0, y: 0, width: 1, height: 1 };
 
 export function getArea({ width, height }: Size): number {

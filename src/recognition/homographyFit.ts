@@ -1,5 +1,5 @@
 import type { Point } from '../domain/types';
-import type { Homography } from './homography';
+import { IDENTITY, type Homography } from './homography';
 import { sampleEvenly } from './sampling';
 
 /** Coordinates are of the order of 1, which keeps the normal equations well conditioned. */
@@ -14,7 +14,6 @@ export interface HomographyFit {
 }
 
 const UNKNOWN_COUNT = 8;
-const IDENTITY: Homography = [1, 0, 0, 0, 1, 0, 0, 0, 1];
 // These decide the linear and perspective terms where the points leave them free.
 const PROJECTIVE_RIDGE_WEIGHTS = [1e-3, 1e-3, 0, 1e-3, 1e-3, 0, 2e-3, 2e-3];
 const AFFINE_RIDGE_WEIGHTS = [0.03, 0.03, 0, 0.03, 0.03, 0, 1e9, 1e9];

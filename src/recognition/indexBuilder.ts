@@ -59,7 +59,9 @@ async function computePostings(runtime: RecognitionRuntime, image: SkImage): Pro
   const postings: number[] = [];
   for (const scale of RECORD_SCALES) {
     const seenWords = new Set<number>();
-    const { cellsToImage, tiles } = createPyramidLevel(image, RECORD_RESOLUTIONS[scale]);
+    const { cellsToImage, tiles } = createPyramidLevel(image, {
+      resolution: RECORD_RESOLUTIONS[scale],
+    });
     for (const tile of tiles) {
       const cells = await extractWordCells(runtime, image, cellsToImage, tile);
       for (const { values, offset, signature, column, row } of cells) {

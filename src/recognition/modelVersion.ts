@@ -3,4 +3,4 @@
  * and the method that computes it. The second is the start of the SHA-256 of the model files,
  * which a test checks.
  */
-export const MODEL_VERSION = '1-615012b83059';
+export const MODEL_VERSION = '1-0f1134275d2d';

@@ -1,3 +1,4 @@
+import { GRID_SIZE } from './descriptors';
 import type { Homography } from './homography';
 import type { SearchLevel } from './voting';
 
@@ -61,13 +62,20 @@ export const SEARCH_STAGES: SearchStage[] = [
     levels: [
       { resolution: 68, scales: ['coarse'], probeCount: 6 },
       { resolution: 96, scales: ['coarse'], probeCount: 4 },
+      { resolution: 136, scales: ['coarse'], probeCount: 4, maxSide: 56 },
     ],
     minVoteScore: 1.3,
     maxAttemptCount: 3,
   },
   {
     levels: TILTS.flatMap((tilt) =>
-      [24, 34, 48].map((resolution) => ({ resolution, scales: ['coarse'], probeCount: 4, tilt })),
+      [24, 34, 48].map((resolution) => ({
+        resolution,
+        scales: ['coarse'],
+        probeCount: 4,
+        maxSide: GRID_SIZE,
+        tilt,
+      })),
     ),
     minVoteScore: 1.1,
     maxAttemptCount: 3,

@@ -1,15 +1,15 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
 import { computeDescriptors, GRID_SIZE } from './descriptors';
-import { mapUnitSquareTo, multiplyHomographies, type Homography } from './homography';
+import { IDENTITY, mapUnitSquareTo, multiplyHomographies, type Homography } from './homography';
 import { getImageSize } from './imageRenderer';
 import type { RecognitionRuntime } from './runtime';
 import { listTileSpans, type TileSpan } from './tiling';
 
 export const WORD_COUNT = 512 * 512;
 const WORDS_PER_CELL = 16;
-// The model outputs a cell's words and then its signature.
-const VALUES_PER_CELL = WORDS_PER_CELL + 1;
+// The model outputs a cell's words, its signature and its signature mask.
+const VALUES_PER_CELL = WORDS_PER_CELL + 2;
 
 export interface WordCell {
   /** The cell's words start at `offset`, in descending order of the chance of a match. */
@@ -17,6 +17,8 @@ export interface WordCell {
   offset: number;
   /** 32 sign bits of the descriptor; their Hamming distance tells apart cells of one word. */
   signature: number;
+  /** Selects the 20 bits of `signature` that noise is least likely to have flipped. */
+  signatureMask: number;
   /** In cells from the centre of the image. */
   column: number;
   row: number;
@@ -34,29 +36,39 @@ export interface PyramidLevel {
   tiles: Tile[];
 }
 
-/** Covers `image` with about `resolution` x `resolution` square cells. */
-export function createPyramidLevel(image: SkImage, resolution: number): PyramidLevel {
-  const { width, height } = getImageSize(image);
-  const cellSize = Math.sqrt(width * height) / resolution;
-  const columnSpans = listTileSpans(width / cellSize);
-  return {
-    cellsToImage: [cellSize, 0, width / 2, 0, cellSize, height / 2, 0, 0, 1],
-    tiles: listTileSpans(height / cellSize).flatMap((rows) =>
-      columnSpans.map((columns) => ({ columns, rows })),
-    ),
-  };
+export interface LevelOptions {
+  /** A level of resolution 24 has about 24 x 24 cells. */
+  resolution: number;
+  /** Limits the level to a square of this many cells a side, at the centre of the image. */
+  maxSide?: number;
+  /** Distorts the cells by a linear map, to find a canvas that is distorted by it. */
+  tilt?: Homography;
 }
 
-/** Covers only the centre of `image`, with one tile whose cells are distorted by `tilt`. */
-export function createTiltedLevel(
+export function createPyramidLevel(
   image: SkImage,
-  resolution: number,
-  tilt: Homography,
+  { resolution, maxSide = Infinity, tilt = IDENTITY }: LevelOptions,
 ): PyramidLevel {
-  const { cellsToImage } = createPyramidLevel(image, resolution);
+  const { width, height } = getImageSize(image);
+  const cellSize = Math.sqrt(width * height) / resolution;
+  const listSpans = (length: number): TileSpan[] =>
+    listTileSpans(Math.min(length / cellSize, maxSide));
+  const uprightCellsToImage: Homography = [
+    cellSize,
+    0,
+    width / 2,
+    0,
+    cellSize,
+    height / 2,
+    0,
+    0,
+    1,
+  ];
   return {
-    cellsToImage: multiplyHomographies(cellsToImage, tilt),
-    tiles: listTileSpans(GRID_SIZE).map((span) => ({ columns: span, rows: span })),
+    cellsToImage: multiplyHomographies(uprightCellsToImage, tilt),
+    tiles: listSpans(height).flatMap((rows) =>
+      listSpans(width).map((columns) => ({ columns, rows })),
+    ),
   };
 }
 
@@ -75,7 +87,9 @@ export async function extractWordCells(
   for (let row = rows.start; row < rows.end; row++) {
     for (let column = columns.start; column < columns.end; column++) {
       const offset = ((row - rows.origin) * GRID_SIZE + column - columns.origin) * VALUES_PER_CELL;
-      cells.push({ values, offset, signature: values[offset + WORDS_PER_CELL]!, column, row });
+      const signature = values[offset + WORDS_PER_CELL]!;
+      const signatureMask = values[offset + WORDS_PER_CELL + 1]!;
+      cells.push({ values, offset, signature, signatureMask, column, row });
     }
   }
   return cells;

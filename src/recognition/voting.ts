@@ -12,7 +12,7 @@ import {
   type RecordScale,
 } from './recognitionIndex';
 import type { RecognitionRuntime } from './runtime';
-import { createPyramidLevel, createTiltedLevel, extractWordCells } from './visualWords';
+import { createPyramidLevel, extractWordCells, type LevelOptions } from './visualWords';
 import { addWordMatches, createWordMatches, type WordMatches } from './wordMatches';
 
 const SHORTLIST_LENGTH = 20;
@@ -26,14 +26,10 @@ const CHANCE_RANK = 6;
 const CHANCE_WEIGHT_OFFSET = 4;
 
 /** One level of the photo's pyramid, and how to look it up. */
-export interface SearchLevel {
-  /** A level of resolution 24 has about 24 x 24 cells. */
-  resolution: number;
+export interface SearchLevel extends LevelOptions {
   scales: RecordScale[];
   /** How many words to try for each cell; more find more matches and cost more. */
   probeCount: number;
-  /** Searches the centre of the photo for a canvas that this linear map distorts. */
-  tilt?: Homography;
 }
 
 /** A hypothesis that a record is in the photo, and where. */
@@ -61,22 +57,21 @@ interface Cluster {
 function groupShortlistedMatches(matches: WordMatches): Map<number, WordCorrespondence[]> {
   const shortlist = listTopIndices(matches.recordScores, SHORTLIST_LENGTH);
   const groups = new Map<number, WordCorrespondence[]>(shortlist.map((index) => [index, []]));
-  const { locations, cells, weights, recordScores } = matches;
+  const { items, recordScores } = matches;
   const minScore = Math.min(...shortlist.map((recordIndex) => recordScores[recordIndex]!));
   const resolution = RECORD_RESOLUTIONS[matches.scale];
-  for (let index = 0; index < locations.length; index++) {
-    const location = locations[index]!;
+  for (let index = 0; index < items.length; index++) {
+    const { cell, location, weight } = items[index]!;
     const recordIndex = location >> RECORD_SHIFT;
     // The comparison rejects most matches, and costs far less than the lookup on Hermes.
     const group = recordScores[recordIndex]! >= minScore ? groups.get(recordIndex) : undefined;
     if (!group) continue;
-    const cell = cells[index]!;
     const column = getLocationColumn(location);
     const row = getLocationRow(location);
     group.push({
       source: { x: (column + 0.5) / resolution, y: (row + 0.5) / resolution },
       target: { x: (cell.column + 0.5) / resolution, y: (cell.row + 0.5) / resolution },
-      weight: weights[index]!,
+      weight,
       bin:
         Math.floor((cell.row - row) / OFFSET_BIN_CELLS) * BIN_ROW_STRIDE +
         Math.floor((cell.column - column) / OFFSET_BIN_CELLS),
@@ -139,11 +134,9 @@ export async function collectVotes(
   runtime: RecognitionRuntime,
   index: RecognitionIndex,
   photo: SkImage,
-  { resolution, scales, probeCount, tilt }: SearchLevel,
+  { scales, probeCount, ...options }: SearchLevel,
 ): Promise<Vote[]> {
-  const { cellsToImage, tiles } = tilt
-    ? createTiltedLevel(photo, resolution, tilt)
-    : createPyramidLevel(photo, resolution);
+  const { cellsToImage, tiles } = createPyramidLevel(photo, options);
   const matchesByScale = scales.map((scale) => createWordMatches(index, scale));
   for (const tile of tiles) {
     const cells = await extractWordCells(runtime, photo, cellsToImage, tile);

@@ -6,8 +6,8 @@ import {
 } from './recognitionIndex';
 import { WORD_COUNT, type WordCell } from './visualWords';
 
-const MAX_HAMMING_DISTANCE = 10;
-const HAMMING_SIGMA = 9;
+const MAX_HAMMING_DISTANCE = 4;
+const HAMMING_SIGMA = 6;
 // A word in many records is a stop word: it costs the most and tells the least. The limit is this
 // share of the records for each probe, so the small levels that afford more probes skip fewer words.
 const MAX_RECORD_SHARE_PER_PROBE = 0.00125;
@@ -32,12 +32,17 @@ function getBitCounts(): Uint8Array {
   return bitCounts;
 }
 
-/** The matches between the cells of one pyramid level and the index, as parallel arrays. */
+interface WordMatch {
+  cell: WordCell;
+  /** Of the record's cell, as `packLocation` encodes it. */
+  location: number;
+  weight: number;
+}
+
+/** The matches between the cells of one pyramid level and the index. */
 export interface WordMatches {
   scale: RecordScale;
-  cells: WordCell[];
-  locations: number[];
-  weights: number[];
+  items: WordMatch[];
   /** The total weight of the matches of each record. */
   recordScores: Float32Array;
   /** 1 for each word already looked up; repeats would let flat areas outvote detail. */
@@ -51,9 +56,7 @@ export function createWordMatches(
   const recordScores = new Float32Array(recordCount);
   return {
     scale,
-    cells: [],
-    locations: [],
-    weights: [],
+    items: [],
     recordScores,
     isWordSeen: new Uint8Array(WORD_COUNT),
   };
@@ -66,7 +69,7 @@ export function addWordMatches(
   cells: readonly WordCell[],
   probeCount: number,
 ): void {
-  const { recordScores, isWordSeen } = matches;
+  const { items, recordScores, isWordSeen } = matches;
   const bitCounts = getBitCounts();
   const firstList = getFirstList(matches.scale);
   const maxPostingCount = Math.max(
@@ -76,7 +79,7 @@ export function addWordMatches(
   const weightingRecordCount = Math.max(recordScores.length, MIN_WEIGHTING_RECORD_COUNT);
 
   for (const cell of cells) {
-    const { values, offset, signature } = cell;
+    const { values, offset, signature, signatureMask } = cell;
     for (let rank = 0; rank < probeCount; rank++) {
       const word = values[offset + rank]!;
       if (isWordSeen[word]) continue;
@@ -86,15 +89,13 @@ export function addWordMatches(
       if (start === end || end - start > maxPostingCount) continue;
 
       for (let posting = start; posting < end; posting++) {
-        const difference = signatures[posting]! ^ signature;
+        const difference = (signatures[posting]! ^ signature) & signatureMask;
         const distance = bitCounts[difference & 0xffff]! + bitCounts[difference >>> 16]!;
         if (distance > MAX_HAMMING_DISTANCE) continue;
         const location = locations[posting]!;
         const weight = Math.log(weightingRecordCount / (end - start)) * HAMMING_WEIGHTS[distance]!;
         recordScores[location >> RECORD_SHIFT]! += weight;
-        matches.cells.push(cell);
-        matches.locations.push(location);
-        matches.weights.push(weight);
+        items.push({ cell, location, weight });
       }
     }
   }

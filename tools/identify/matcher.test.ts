@@ -31,6 +31,12 @@ describe('a gallery photo', () => {
     expect(await matcher.identifyPhoto(photo)).toMatchObject(VERIFIED_GARDEN);
   });
 
+  it('verifies a painting that covers 1% of the photo', async () => {
+    const photo = await simulatePhoto([centerPainting(GARDEN, 104)]);
+
+    expect(await matcher.identifyPhoto(photo)).toMatchObject(VERIFIED_GARDEN);
+  });
+
   it('verifies a photo from a camera held askew', async () => {
     const photo = await sharp(gardenPhoto).rotate(35, { background: 'gray' }).toBuffer();
 
@@ -51,6 +57,15 @@ describe('a gallery photo', () => {
     const photo = await simulatePhoto([
       { imagePath: ORGAN, centerX: 210, centerY: 360, longSide: 360 },
       { imagePath: GARDEN, centerX: 560, centerY: 360, longSide: 200 },
+    ]);
+
+    expect(await matcher.identifyPhoto(photo)).toMatchObject(VERIFIED_GARDEN);
+  });
+
+  it('prefers a distant work at the centre to a near one beside it', async () => {
+    const photo = await simulatePhoto([
+      { imagePath: ORGAN, centerX: 200, centerY: 360, longSide: 340 },
+      centerPainting(GARDEN, 104),
     ]);
 
     expect(await matcher.identifyPhoto(photo)).toMatchObject(VERIFIED_GARDEN);
@@ -99,6 +114,20 @@ describe('an unusual index', () => {
     const copyMatcher = await createTestMatcher([GARDEN, copy]);
 
     expect((await copyMatcher.identifyPhoto(gardenPhoto)).outcome).toBe('likely');
+  });
+
+  it('verifies a canvas four times as high as it is wide', async () => {
+    const panel = await sharp(ORGAN).resize(150, 600, { fit: 'cover' }).toBuffer();
+    const panelMatcher = await createTestMatcher([panel, MOUNTAIN]);
+    const photo = await sharp(panel)
+      .extend({ left: 405, right: 405, top: 60, bottom: 60, background: 'gray' })
+      .jpeg()
+      .toBuffer();
+
+    expect(await panelMatcher.identifyPhoto(photo)).toMatchObject({
+      outcome: 'verified',
+      recordIndex: 0,
+    });
   });
 
   it('does not match a blank wall to a blank record', async () => {
