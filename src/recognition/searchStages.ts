@@ -2,7 +2,7 @@ import { GRID_SIZE } from './descriptors';
 import type { Homography } from './homography';
 import type { SearchLevel } from './voting';
 
-interface SearchStage {
+export interface SearchStage {
   levels: SearchLevel[];
   /** Weaker votes wait for a later stage, where a better vote may displace them. */
   minVoteScore: number;
@@ -60,19 +60,19 @@ export const SEARCH_STAGES: SearchStage[] = [
   },
   {
     levels: [
-      { resolution: 68, scales: ['coarse'], probeCount: 6 },
-      { resolution: 96, scales: ['coarse'], probeCount: 4 },
-      { resolution: 136, scales: ['coarse'], probeCount: 4, maxSide: 56 },
+      { resolution: 68, scales: ['coarse'], probeCount: 4 },
+      { resolution: 96, scales: ['coarse'], probeCount: 3 },
+      { resolution: 136, scales: ['coarse'], probeCount: 3, maxSide: 56 },
     ],
     minVoteScore: 1.3,
     maxAttemptCount: 3,
   },
   {
     levels: TILTS.flatMap((tilt) =>
-      [24, 34, 48].map((resolution) => ({
+      [17, 24, 34, 48].map((resolution) => ({
         resolution,
         scales: ['coarse'],
-        probeCount: 4,
+        probeCount: 3,
         maxSide: GRID_SIZE,
         tilt,
       })),
@@ -82,3 +82,19 @@ export const SEARCH_STAGES: SearchStage[] = [
     isLastResort: true,
   },
 ];
+
+/**
+ * Another version of the work that `level` found may be cropped differently, and then matches an
+ * adjacent level. Without it, the version that was found would be Verified unopposed.
+ */
+export function createRivalStage(level: SearchLevel): SearchStage {
+  return {
+    levels: [Math.SQRT1_2, Math.SQRT2].map((factor) => ({
+      ...level,
+      resolution: level.resolution * factor,
+      maxSide: GRID_SIZE,
+    })),
+    minVoteScore: 2,
+    maxAttemptCount: 3,
+  };
+}

@@ -35,6 +35,7 @@ export interface SearchLevel extends LevelOptions {
 /** A hypothesis that a record is in the photo, and where. */
 export interface Vote {
   recordIndex: number;
+  level: SearchLevel;
   /** The weight of the matches that agree on the position, as a multiple of chance. */
   score: number;
   /** From offsets from the record's centre, in units of √(width × height), to photo pixels. */
@@ -111,7 +112,7 @@ function fitCluster({ members, correspondences }: Cluster, resolution: number): 
   return multiplyHomographies(createScaling(resolution), affine);
 }
 
-function listVotes(matches: WordMatches, cellsToPhoto: Homography): Vote[] {
+function listVotes(matches: WordMatches, level: SearchLevel, cellsToPhoto: Homography): Vote[] {
   const clusters = [...groupShortlistedMatches(matches)]
     .map(([recordIndex, correspondences]) => findCluster(recordIndex, correspondences))
     .sort((first, second) => second.weight - first.weight);
@@ -121,6 +122,7 @@ function listVotes(matches: WordMatches, cellsToPhoto: Homography): Vote[] {
     .filter(({ weight }) => weight > chanceWeight)
     .map((cluster) => ({
       recordIndex: cluster.recordIndex,
+      level,
       score: cluster.weight / chanceWeight,
       centeredRecordToPhoto: multiplyHomographies(
         cellsToPhoto,
@@ -134,13 +136,14 @@ export async function collectVotes(
   runtime: RecognitionRuntime,
   index: RecognitionIndex,
   photo: SkImage,
-  { scales, probeCount, ...options }: SearchLevel,
+  level: SearchLevel,
 ): Promise<Vote[]> {
-  const { cellsToImage, tiles } = createPyramidLevel(photo, options);
+  const { scales, probeCount } = level;
+  const { cellsToImage, tiles } = createPyramidLevel(photo, level);
   const matchesByScale = scales.map((scale) => createWordMatches(index, scale));
   for (const tile of tiles) {
     const cells = await extractWordCells(runtime, photo, cellsToImage, tile);
     for (const matches of matchesByScale) addWordMatches(matches, index, cells, probeCount);
   }
-  return matchesByScale.flatMap((matches) => listVotes(matches, cellsToImage));
+  return matchesByScale.flatMap((matches) => listVotes(matches, level, cellsToImage));
 }

@@ -90,7 +90,10 @@ export function addWordMatches(
 
       for (let posting = start; posting < end; posting++) {
         const difference = (signatures[posting]! ^ signature) & signatureMask;
-        const distance = bitCounts[difference & 0xffff]! + bitCounts[difference >>> 16]!;
+        // Half of the bits reject most postings, and each table read is slow on Hermes.
+        const lowDistance = bitCounts[difference & 0xffff]!;
+        if (lowDistance > MAX_HAMMING_DISTANCE) continue;
+        const distance = lowDistance + bitCounts[difference >>> 16]!;
         if (distance > MAX_HAMMING_DISTANCE) continue;
         const location = locations[posting]!;
         const weight = Math.log(weightingRecordCount / (end - start)) * HAMMING_WEIGHTS[distance]!;

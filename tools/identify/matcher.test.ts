@@ -116,6 +116,16 @@ describe('an unusual index', () => {
     expect((await copyMatcher.identifyPhoto(gardenPhoto)).outcome).toBe('likely');
   });
 
+  it('gives Likely when a version with wider margins is indexed too', async () => {
+    const photo = await simulatePhoto([centerPainting(GARDEN, 370)]);
+    const widerVersion = await sharp(photo)
+      .extract({ left: 190, top: 170, width: 580, height: 380 })
+      .toBuffer();
+    const versionMatcher = await createTestMatcher([GARDEN, widerVersion]);
+
+    expect((await versionMatcher.identifyPhoto(photo)).outcome).toBe('likely');
+  });
+
   it('verifies a canvas four times as high as it is wide', async () => {
     const panel = await sharp(ORGAN).resize(150, 600, { fit: 'cover' }).toBuffer();
     const panelMatcher = await createTestMatcher([panel, MOUNTAIN]);
