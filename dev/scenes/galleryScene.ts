@@ -53,9 +53,9 @@ function expandRect({ x, y, width, height }: SkRect, margin: number): SkRect {
 /** A head and shoulders that hide enough of most paintings to give a Likely result. */
 function drawVisitor(canvas: SkCanvas, { width, height }: SkRect): void {
   const paint = createPaint('#1B1719');
-  canvas.drawOval(Skia.XYWHRect(width * 0.09, -height * 0.05, width * 0.34, width * 0.42), paint);
+  canvas.drawOval(Skia.XYWHRect(width * 0.09, -height * 0.12, width * 0.34, width * 0.42), paint);
   canvas.drawOval(
-    Skia.XYWHRect(-width * 0.19, -height * 0.05 + width * 0.38, width * 0.9, HEIGHT),
+    Skia.XYWHRect(-width * 0.19, -height * 0.12 + width * 0.38, width * 0.9, HEIGHT),
     paint,
   );
 }

@@ -37,12 +37,13 @@ function solveLinearSystem(rows: number[][]): number[] {
   return rows.map((row, pivot) => row[UNKNOWN_COUNT]! / row[pivot]!);
 }
 
+/** Adds to the upper triangle only; the matrix is symmetric. */
 function addEquation(normalRows: number[][], equation: number[]): void {
   for (let row = 0; row < UNKNOWN_COUNT; row++) {
     const coefficient = equation[row]!;
     if (coefficient === 0) continue;
     const normalRow = normalRows[row]!;
-    for (let column = 0; column <= UNKNOWN_COUNT; column++) {
+    for (let column = row; column <= UNKNOWN_COUNT; column++) {
       normalRow[column]! += coefficient * equation[column]!;
     }
   }
@@ -64,6 +65,9 @@ function fitWithRidge(
     addEquation(normalRows, [x, y, 1, 0, 0, 0, -target.x * x, -target.x * y, target.x]);
     addEquation(normalRows, [0, 0, 0, x, y, 1, -target.y * x, -target.y * y, target.y]);
   }
+  normalRows.forEach((normalRow, row) => {
+    for (let column = 0; column < row; column++) normalRow[column] = normalRows[column]![row]!;
+  });
   const [a = 1, b = 0, c = 0, d = 0, e = 1, f = 0, g = 0, h = 0] = solveLinearSystem(normalRows);
   return [a, b, c, d, e, f, g, h, 1];
 }
