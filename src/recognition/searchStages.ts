@@ -60,10 +60,10 @@ export const SEARCH_STAGES: SearchStage[] = [
   },
   {
     levels: [
-      { resolution: 68, scales: ['coarse'], probeCount: 3 },
+      { resolution: 68, scales: ['coarse'], probeCount: 4 },
       // A work this small at the photo's edge is in the background, and not the visitor's subject.
-      { resolution: 96, scales: ['coarse'], probeCount: 2, maxSide: 92 },
-      { resolution: 136, scales: ['coarse'], probeCount: 2, maxSide: 56 },
+      { resolution: 96, scales: ['coarse'], probeCount: 3, maxSide: 92 },
+      { resolution: 136, scales: ['coarse'], probeCount: 3, maxSide: 56 },
     ],
     minVoteScore: 1.3,
     maxAttemptCount: 3,
