@@ -2,13 +2,13 @@ import { LIKELY_MIN_LIKENESS } from '../domain/outcome';
 import { coversPoint, examineRecord, getPhotoCenter, type Candidate } from './candidate';
 import { mapUnitSquareTo, multiplyHomographies } from './homography';
 import { withThumbnail, type ScanContext } from './scanContext';
-import { createRivalStage, SEARCH_STAGES, type SearchStage } from './searchStages';
+import { createAdjacentStage, SEARCH_STAGES, type SearchStage } from './searchStages';
 import { computeGeometry } from './signals';
 import { collectVotes, type Vote } from './voting';
 
 const CONCLUSIVE_GEOMETRY = 0.7;
 // After a conclusive match, a vote with this share of its score may be a copy of the same work.
-const RIVAL_SCORE_SHARE = 0.3;
+const MIN_COPY_SCORE_SHARE = 0.3;
 // A record gets another attempt when a later level votes for it this much more strongly.
 const RETRY_SCORE_FACTOR = 1.3;
 
@@ -48,7 +48,7 @@ async function runStage(
   let attemptCount = 0;
   for (const vote of votes) {
     const { recordIndex, score } = vote;
-    const minScore = Math.max(minVoteScore, (search.centerVote?.score ?? 0) * RIVAL_SCORE_SHARE);
+    const minScore = Math.max(minVoteScore, (search.centerVote?.score ?? 0) * MIN_COPY_SCORE_SHARE);
     if (score < minScore || attemptCount === maxAttemptCount) break;
     if (score < (minRetryScores.get(recordIndex) ?? 0)) continue;
     attemptCount++;
@@ -68,7 +68,7 @@ export async function locateCanvases(context: ScanContext): Promise<Candidate[]>
     if (stage.isLastResort && [...search.candidates.values()].some(isConclusive)) break;
     await runStage(context, search, stage);
     if (search.centerVote) {
-      await runStage(context, search, createRivalStage(search.centerVote.level));
+      await runStage(context, search, createAdjacentStage(search.centerVote.level));
       break;
     }
   }

@@ -86,9 +86,9 @@ export const SEARCH_STAGES: SearchStage[] = [
 
 /**
  * Another version of the work that `level` found may be cropped differently, and then matches an
- * adjacent level. Without it, the version that was found would be Verified unopposed.
+ * adjacent level. Without it, the first version would have no close runner-up and be Verified.
  */
-export function createRivalStage(level: SearchLevel): SearchStage {
+export function createAdjacentStage(level: SearchLevel): SearchStage {
   return {
     levels: [Math.SQRT1_2, Math.SQRT2].map((factor) => ({
       ...level,
