@@ -20,7 +20,7 @@ PROBED_RANKS = sorted(
     product(range(NEAREST_CENTROID_COUNT), repeat=2), key=lambda pair: (pair[0] + 1) * (pair[1] + 1)
 )
 
-# Their product stays below 2 ** 24, where float32 holds integers exactly.
+# Their product times a score stays below 2 ** 24, where float32 holds integers exactly.
 SCORE_LEVEL_COUNT = 4096
 INDEX_RANGE = 512
 KEY_RANGE = 4 * SCORE_LEVEL_COUNT * INDEX_RANGE
@@ -32,7 +32,7 @@ def run_network(network: keras.Model, rgba: tf.Tensor) -> tf.Tensor:
 
 
 def list_top_indices(scores: tf.Tensor, count: int, axis: int) -> list[tf.Tensor]:
-    """Return the indices of the `count` largest `scores`, which lie between -1 and 1.
+    """Return the indices of the `count` largest `scores`, which lie between -8 and 8.
 
     TFLite's ARG_MAX and TOPK_V2 are not vectorized and cost as much as the descriptor network.
     This packs each index below its quantized score, so that a plain maximum carries the index.

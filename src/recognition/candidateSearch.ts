@@ -1,3 +1,4 @@
+import { LIKELY_MIN_LIKENESS } from '../domain/outcome';
 import {
   compareByLikeness,
   examineRecord,
@@ -7,7 +8,8 @@ import {
 } from './candidate';
 import { locateCanvases } from './canvasLocator';
 import { scoreEmbeddings } from './embedding';
-import { listTopIndices } from './ranking';
+import { measureObstructedLikeness } from './obstruction';
+import { selectTopIndices } from './ranking';
 import { withThumbnail, type ScanContext } from './scanContext';
 import { compareCrop } from './signals';
 
@@ -29,7 +31,7 @@ export interface CandidateRanking {
 async function listNearestRecords(context: ScanContext, query: Float32Array): Promise<number[]> {
   const { runtime, index } = context;
   const scores = await scoreEmbeddings(runtime.modelRunner, index.embeddings, query);
-  return listTopIndices(scores, CANDIDATE_COUNT);
+  return selectTopIndices(scores.keys(), scores, CANDIDATE_COUNT);
 }
 
 /**
@@ -58,5 +60,7 @@ export async function rankCandidates(context: ScanContext): Promise<CandidateRan
   }
 
   const [best = located, ...others] = candidates.sort(compareByLikeness);
-  return { best, runnersUp: [...others, ...unalignedRecords].sort(compareByLikeness) };
+  const runnersUp = [...others, ...unalignedRecords].sort(compareByLikeness);
+  if (best.likeness >= LIKELY_MIN_LIKENESS) return { best, runnersUp };
+  return { best: { ...best, likeness: await measureObstructedLikeness(context, best) }, runnersUp };
 }

@@ -26,7 +26,7 @@ function examineVote(context: ScanContext, vote: Vote): Promise<Candidate | null
     const width = Math.sqrt(thumbnail.width() / thumbnail.height());
     const height = 1 / width;
     const centering = mapUnitSquareTo({ x: -width / 2, y: -height / 2, width, height });
-    const estimate = multiplyHomographies(vote.centeredRecordToPhoto, centering);
+    const estimate = multiplyHomographies(vote.fitCenteredRecordToPhoto(), centering);
     return examineRecord(context, vote.recordIndex, thumbnail, estimate);
   });
 }

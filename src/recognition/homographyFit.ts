@@ -37,16 +37,48 @@ function solveLinearSystem(rows: number[][]): number[] {
   return rows.map((row, pivot) => row[UNKNOWN_COUNT]! / row[pivot]!);
 }
 
-/** Adds to the upper triangle only; the matrix is symmetric. */
-function addEquation(normalRows: number[][], equation: number[]): void {
-  for (let row = 0; row < UNKNOWN_COUNT; row++) {
-    const coefficient = equation[row]!;
-    if (coefficient === 0) continue;
-    const normalRow = normalRows[row]!;
-    for (let column = row; column <= UNKNOWN_COUNT; column++) {
-      normalRow[column]! += coefficient * equation[column]!;
-    }
+type Vector = [number, number, number];
+
+/** Returns the weighted sum of the outer products of each source, (x, y, 1), with itself. */
+function sumMoments(
+  correspondences: readonly Correspondence[],
+  getWeight: (target: Point) => number,
+): [Vector, Vector, Vector] {
+  let [sumXX, sumXY, sumYY, sumX, sumY, sum] = [0, 0, 0, 0, 0, 0];
+  for (const { source, target } of correspondences) {
+    const { x, y } = source;
+    const weight = getWeight(target);
+    sumXX += weight * x * x;
+    sumXY += weight * x * y;
+    sumYY += weight * y * y;
+    sumX += weight * x;
+    sumY += weight * y;
+    sum += weight;
   }
+  return [
+    [sumXX, sumXY, sumX],
+    [sumXY, sumYY, sumY],
+    [sumX, sumY, sum],
+  ];
+}
+
+/**
+ * Returns the normal equations of the direct linear transform, in which a source (x, y) and its
+ * target (u, v) give ax + by + c - gxu - hyu = u and dx + ey + f - gxv - hyv = v.
+ */
+function buildNormalRows(correspondences: readonly Correspondence[]): number[][] {
+  const plain = sumMoments(correspondences, () => 1);
+  const byU = sumMoments(correspondences, (target) => target.x);
+  const byV = sumMoments(correspondences, (target) => target.y);
+  const bySquares = sumMoments(correspondences, ({ x, y }) => x * x + y * y);
+  const getLastColumns = (row: Vector): Vector => [-row[0], -row[1], row[2]];
+  return [
+    ...plain.map((row, index) => [...row, 0, 0, 0, ...getLastColumns(byU[index]!)]),
+    ...plain.map((row, index) => [0, 0, 0, ...row, ...getLastColumns(byV[index]!)]),
+    ...([0, 1] as const).map((index) =>
+      [...byU[index], ...byV[index], ...getLastColumns(bySquares[index])].map((value) => -value),
+    ),
+  ];
 }
 
 /** Fits by least squares; each of `ridgeWeights` pulls one element towards the identity's. */
@@ -54,19 +86,11 @@ function fitWithRidge(
   correspondences: readonly Correspondence[],
   ridgeWeights: number[],
 ): Homography {
-  const normalRows = ridgeWeights.map((weight, unknown) => {
-    const row = new Array<number>(UNKNOWN_COUNT + 1).fill(0);
-    row[unknown] = weight;
-    row[UNKNOWN_COUNT] = weight * IDENTITY[unknown]!;
-    return row;
-  });
-  for (const { source, target } of correspondences) {
-    const { x, y } = source;
-    addEquation(normalRows, [x, y, 1, 0, 0, 0, -target.x * x, -target.x * y, target.x]);
-    addEquation(normalRows, [0, 0, 0, x, y, 1, -target.y * x, -target.y * y, target.y]);
-  }
-  normalRows.forEach((normalRow, row) => {
-    for (let column = 0; column < row; column++) normalRow[column] = normalRows[column]![row]!;
+  const normalRows = buildNormalRows(correspondences);
+  ridgeWeights.forEach((weight, unknown) => {
+    const row = normalRows[unknown]!;
+    row[unknown]! += weight;
+    row[UNKNOWN_COUNT]! += weight * IDENTITY[unknown]!;
   });
   const [a = 1, b = 0, c = 0, d = 0, e = 1, f = 0, g = 0, h = 0] = solveLinearSystem(normalRows);
   return [a, b, c, d, e, f, g, h, 1];

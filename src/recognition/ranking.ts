@@ -1,15 +1,19 @@
-/** Returns the indices of the `count` largest positive `scores`, the largest first. */
-export function listTopIndices(scores: Float32Array, count: number): number[] {
-  const indices: number[] = [];
+/** Returns the `count` of `indices` with the largest positive `scores`, the largest first. */
+export function selectTopIndices(
+  indices: Iterable<number>,
+  scores: Float32Array,
+  count: number,
+): number[] {
+  const topIndices: number[] = [];
   let minScore = 0;
-  for (let index = 0, length = scores.length; index < length; index++) {
+  for (const index of indices) {
     const score = scores[index]!;
     if (score <= minScore) continue;
-    let position = indices.length;
-    while (position > 0 && scores[indices[position - 1]!]! < score) position--;
-    indices.splice(position, 0, index);
-    if (indices.length > count) indices.pop();
-    if (indices.length === count) minScore = scores[indices[count - 1]!]!;
+    let position = topIndices.length;
+    while (position > 0 && scores[topIndices[position - 1]!]! < score) position--;
+    topIndices.splice(position, 0, index);
+    if (topIndices.length > count) topIndices.pop();
+    if (topIndices.length === count) minScore = scores[topIndices[count - 1]!]!;
   }
-  return indices;
+  return topIndices;
 }

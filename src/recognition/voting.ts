@@ -2,7 +2,7 @@ import type { SkImage } from '@shopify/react-native-skia';
 
 import { createScaling, multiplyHomographies, type Homography } from './homography';
 import { fitAffine, listInliers, type Correspondence } from './homographyFit';
-import { listTopIndices } from './ranking';
+import { selectTopIndices } from './ranking';
 import {
   getLocationColumn,
   getLocationRow,
@@ -38,8 +38,8 @@ export interface Vote {
   level: SearchLevel;
   /** The weight of the matches that agree on the position, as a multiple of chance. */
   score: number;
-  /** From offsets from the record's centre, in units of √(width × height), to photo pixels. */
-  centeredRecordToPhoto: Homography;
+  /** Maps offsets from the record's centre, in units of √(width × height), to photo pixels. */
+  fitCenteredRecordToPhoto(): Homography;
 }
 
 /** `source` is a record cell and `target` a photo cell, both in record units. */
@@ -56,9 +56,9 @@ interface Cluster {
 }
 
 function groupShortlistedMatches(matches: WordMatches): Map<number, WordCorrespondence[]> {
-  const shortlist = listTopIndices(matches.recordScores, SHORTLIST_LENGTH);
+  const { items, matchedRecords, recordScores } = matches;
+  const shortlist = selectTopIndices(matchedRecords, recordScores, SHORTLIST_LENGTH);
   const groups = new Map<number, WordCorrespondence[]>(shortlist.map((index) => [index, []]));
-  const { items, recordScores } = matches;
   const minScore = Math.min(...shortlist.map((recordIndex) => recordScores[recordIndex]!));
   const resolution = RECORD_RESOLUTIONS[matches.scale];
   for (let index = 0; index < items.length; index++) {
@@ -124,10 +124,8 @@ function listVotes(matches: WordMatches, level: SearchLevel, cellsToPhoto: Homog
       recordIndex: cluster.recordIndex,
       level,
       score: cluster.weight / chanceWeight,
-      centeredRecordToPhoto: multiplyHomographies(
-        cellsToPhoto,
-        fitCluster(cluster, RECORD_RESOLUTIONS[matches.scale]),
-      ),
+      fitCenteredRecordToPhoto: () =>
+        multiplyHomographies(cellsToPhoto, fitCluster(cluster, RECORD_RESOLUTIONS[matches.scale])),
     }));
 }
 

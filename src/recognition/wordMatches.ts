@@ -6,11 +6,13 @@ import {
 } from './recognitionIndex';
 import { WORD_COUNT, type WordCell } from './visualWords';
 
-const MAX_HAMMING_DISTANCE = 4;
+const MAX_HAMMING_DISTANCE = 5;
+// This limit on a signature's low half rejects nine postings in ten before the high half is read.
+const MAX_LOW_HALF_DISTANCE = 2;
 const HAMMING_SIGMA = 6;
 // A word in many records is a stop word: it costs the most and tells the least. The limit is this
 // share of the records for each probe, so the small levels that afford more probes skip fewer words.
-const MAX_RECORD_SHARE_PER_PROBE = 0.00125;
+const MAX_RECORD_SHARE_PER_PROBE = 0.001;
 const MIN_STOP_WORD_POSTING_COUNT = 20;
 // Words of a small pack are weighted as in a pack of this size, so that scores stay comparable.
 const MIN_WEIGHTING_RECORD_COUNT = 5000;
@@ -45,6 +47,8 @@ export interface WordMatches {
   items: WordMatch[];
   /** The total weight of the matches of each record. */
   recordScores: Float32Array;
+  /** The `recordIndex` of each record with a match. */
+  matchedRecords: number[];
   /** 1 for each word already looked up; repeats would let flat areas outvote detail. */
   isWordSeen: Uint8Array;
 }
@@ -53,11 +57,11 @@ export function createWordMatches(
   { recordCount }: RecognitionIndex,
   scale: RecordScale,
 ): WordMatches {
-  const recordScores = new Float32Array(recordCount);
   return {
     scale,
     items: [],
-    recordScores,
+    recordScores: new Float32Array(recordCount),
+    matchedRecords: [],
     isWordSeen: new Uint8Array(WORD_COUNT),
   };
 }
@@ -65,11 +69,11 @@ export function createWordMatches(
 /** Adds each posting with one of the first `probeCount` words of a cell and a similar signature. */
 export function addWordMatches(
   matches: WordMatches,
-  { postingStarts, locations, signatures }: RecognitionIndex,
+  { postingStarts, locations, signatureHalves }: RecognitionIndex,
   cells: readonly WordCell[],
   probeCount: number,
 ): void {
-  const { items, recordScores, isWordSeen } = matches;
+  const { items, recordScores, matchedRecords, isWordSeen } = matches;
   const bitCounts = getBitCounts();
   const firstList = getFirstList(matches.scale);
   const maxPostingCount = Math.max(
@@ -80,24 +84,29 @@ export function addWordMatches(
 
   for (const cell of cells) {
     const { values, offset, signature, signatureMask } = cell;
-    for (let rank = 0; rank < probeCount; rank++) {
-      const word = values[offset + rank]!;
+    const lowSignature = signature & 0xffff;
+    const highSignature = signature >>> 16;
+    const lowMask = signatureMask & 0xffff;
+    const highMask = signatureMask >>> 16;
+    for (let probe = offset, probeEnd = offset + probeCount; probe < probeEnd; probe++) {
+      const word = values[probe]!;
       if (isWordSeen[word]) continue;
       isWordSeen[word] = 1;
       const start = postingStarts[firstList + word]!;
       const end = postingStarts[firstList + word + 1]!;
-      if (start === end || end - start > maxPostingCount) continue;
+      if (end - start > maxPostingCount) continue;
 
-      for (let posting = start; posting < end; posting++) {
-        const difference = (signatures[posting]! ^ signature) & signatureMask;
-        // Half of the bits reject most postings, and each table read is slow on Hermes.
-        const lowDistance = bitCounts[difference & 0xffff]!;
-        if (lowDistance > MAX_HAMMING_DISTANCE) continue;
-        const distance = lowDistance + bitCounts[difference >>> 16]!;
+      for (let half = 2 * start, halfEnd = 2 * end; half < halfEnd; half += 2) {
+        const lowDistance = bitCounts[(signatureHalves[half]! ^ lowSignature) & lowMask]!;
+        if (lowDistance > MAX_LOW_HALF_DISTANCE) continue;
+        const highDistance = bitCounts[(signatureHalves[half + 1]! ^ highSignature) & highMask]!;
+        const distance = lowDistance + highDistance;
         if (distance > MAX_HAMMING_DISTANCE) continue;
-        const location = locations[posting]!;
+        const location = locations[half / 2]!;
         const weight = Math.log(weightingRecordCount / (end - start)) * HAMMING_WEIGHTS[distance]!;
-        recordScores[location >> RECORD_SHIFT]! += weight;
+        const recordIndex = location >> RECORD_SHIFT;
+        if (recordScores[recordIndex] === 0) matchedRecords.push(recordIndex);
+        recordScores[recordIndex]! += weight;
         items.push({ cell, location, weight });
       }
     }

@@ -53,6 +53,17 @@ describe('a gallery photo', () => {
     expect(await matcher.identifyPhoto(photo)).toMatchObject(VERIFIED_GARDEN);
   });
 
+  it('gives Likely when half of the canvas is hidden', async () => {
+    const obstruction = await sharp(UNINDEXED).resize(320, 480).toBuffer();
+    const photo = await sharp(GARDEN)
+      .resize(640, 480, { fit: 'fill' })
+      .composite([{ input: obstruction, left: 0, top: 0 }])
+      .jpeg()
+      .toBuffer();
+
+    expect(await matcher.identifyPhoto(photo)).toMatchObject({ outcome: 'likely', recordIndex: 0 });
+  });
+
   it('prefers the work nearest the centre to a larger one beside it', async () => {
     const photo = await simulatePhoto([
       { imagePath: ORGAN, centerX: 210, centerY: 360, longSide: 360 },

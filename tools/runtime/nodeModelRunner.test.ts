@@ -5,7 +5,7 @@ import { matchCells } from '../../src/recognition/cellMatching';
 import { computeCosine, quantizeEmbedding, scoreEmbeddings } from '../../src/recognition/embedding';
 import { MODEL_NAMES } from '../../src/recognition/modelRunner';
 import { MODEL_VERSION } from '../../src/recognition/modelVersion';
-import { listTopIndices } from '../../src/recognition/ranking';
+import { selectTopIndices } from '../../src/recognition/ranking';
 import { createNodeModelRunner, getModelPath } from './nodeModelRunner';
 
 const runner = createNodeModelRunner();
@@ -55,6 +55,6 @@ describe('the committed models', () => {
 
     const scores = await scoreEmbeddings(runner, quantizeEmbedding(embeddings), query);
 
-    expect(listTopIndices(scores, 1)).toEqual([590]);
+    expect(selectTopIndices(scores.keys(), scores, 1)).toEqual([590]);
   });
 });
