@@ -1,7 +1,6 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
 import { matchCells } from './cellMatching';
-import { computeCenterSimilarity } from './composition';
 import { computeDescriptors, GRID_SIZE, type DescriptorGrid } from './descriptors';
 import {
   getArea,
@@ -13,24 +12,17 @@ import {
   type Homography,
   type Rectangle,
 } from './homography';
-import { fitRobustHomography, listInliers, type HomographyFit } from './homographyFit';
+import { fitRobustHomography, type HomographyFit } from './homographyFit';
 import { getImageSize, mapUnitSquareToImage } from './imageRenderer';
 import { getDistance, isPlausibleQuad, projectUnitSquare } from './quad';
 import type { RecognitionRuntime } from './runtime';
+import { isSamePicture } from './samePicture';
 import { findVisibleRegion } from './visibleRegion';
 
 const INLIER_TOLERANCE = 0.5 / GRID_SIZE;
 const CONVERGED_SHIFT = 0.3 / GRID_SIZE;
 // A true match gains inliers as the view is rectified, so each pass demands more of them.
 const MIN_INLIER_COUNTS = [10, 40, 72];
-// A similar portrait, or a record that shares only a frame, earns up to about 160 inliers.
-const UNAMBIGUOUS_INLIER_COUNT = 175;
-// Fewer inliers must be precise, which those of a similar portrait are not.
-const PRECISE_TOLERANCE = 0.2 / GRID_SIZE;
-const MIN_PRECISE_INLIER_COUNT = 72;
-// A frame's inliers are precise too, so the middle of the view must make up the rest of this score.
-const MIN_AGREEMENT_SCORE = 120;
-const SCORE_PER_CENTER_SIMILARITY = 100;
 const MIN_VISIBLE_AREA = 0.025;
 
 /** A record's view and the photo's view of the same region. */
@@ -73,18 +65,6 @@ export async function compareViews(
 function getMeanShift({ homography, inliers }: HomographyFit): number {
   const shifts = inliers.map(({ source }) => getDistance(source, projectPoint(homography, source)));
   return shifts.reduce((sum, shift) => sum + shift, 0) / shifts.length;
-}
-
-/** Tells whether `fit` shows the same picture in both views, rather than a similar one. */
-function isSamePicture(
-  { recordDescriptors, photoDescriptors }: ViewComparison,
-  { homography, inliers }: HomographyFit,
-): boolean {
-  if (inliers.length >= UNAMBIGUOUS_INLIER_COUNT) return true;
-  const preciseCount = listInliers(inliers, homography, PRECISE_TOLERANCE).length;
-  if (preciseCount < MIN_PRECISE_INLIER_COUNT) return false;
-  const centerSimilarity = computeCenterSimilarity(recordDescriptors, photoDescriptors);
-  return preciseCount + centerSimilarity * SCORE_PER_CENTER_SIMILARITY >= MIN_AGREEMENT_SCORE;
 }
 
 /** Applies `correction`, which is in the unit square of `region`, to `recordToPhoto`. */
@@ -138,7 +118,7 @@ export async function alignRecord(
     recordToPhoto = applyCorrection(recordToPhoto, region, fit.homography);
     if (!isPlausible(recordToPhoto)) return null;
     const isFinal = pass === MIN_INLIER_COUNTS.length - 1 || getMeanShift(fit) < CONVERGED_SHIFT;
-    if (isFinal && isSamePicture(comparison, fit)) {
+    if (isFinal && isSamePicture(recordDescriptors, photoDescriptors, fit)) {
       return { recordToPhoto, comparedRegion: region, comparison };
     }
   }
