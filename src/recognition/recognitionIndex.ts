@@ -28,8 +28,6 @@ export interface RecognitionIndex {
   postingStarts: Int32Array;
   locations: Int32Array;
   signatures: Int32Array;
-  /** Views `signatures` as a low and a high half for each posting. */
-  signatureHalves: Uint16Array;
   embeddings: Uint8Array;
 }
 
@@ -78,13 +76,11 @@ export function readRecognitionIndex(indexBytes: Uint8Array): RecognitionIndex {
   }
   const locationsStart = HEADER_LENGTH + LIST_COUNT + 1;
   const signaturesStart = locationsStart + postingCount;
-  const signatures = integers.subarray(signaturesStart, signaturesStart + postingCount);
   return {
     recordCount,
     postingStarts: integers.subarray(HEADER_LENGTH, locationsStart),
     locations: integers.subarray(locationsStart, signaturesStart),
-    signatures,
-    signatureHalves: new Uint16Array(bytes.buffer, signatures.byteOffset, 2 * postingCount),
+    signatures: integers.subarray(signaturesStart, signaturesStart + postingCount),
     embeddings: bytes.subarray(bytes.length - recordCount * EMBEDDING_LENGTH),
   };
 }

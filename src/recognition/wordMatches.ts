@@ -7,7 +7,7 @@ import {
 import { WORD_COUNT, type WordCell } from './visualWords';
 
 const MAX_HAMMING_DISTANCE = 5;
-// This limit on a signature's low half rejects nine postings in ten before the high half is read.
+// This limit on a signature's low half rejects nine postings in ten with a single table read.
 const MAX_LOW_HALF_DISTANCE = 2;
 const HAMMING_SIGMA = 6;
 // A word in many records is a stop word: it costs the most and tells the least. The limit is this
@@ -69,7 +69,7 @@ export function createWordMatches(
 /** Adds each posting with one of the first `probeCount` words of a cell and a similar signature. */
 export function addWordMatches(
   matches: WordMatches,
-  { postingStarts, locations, signatureHalves }: RecognitionIndex,
+  { postingStarts, locations, signatures }: RecognitionIndex,
   cells: readonly WordCell[],
   probeCount: number,
 ): void {
@@ -82,33 +82,35 @@ export function addWordMatches(
   );
   const weightingRecordCount = Math.max(recordScores.length, MIN_WEIGHTING_RECORD_COUNT);
 
-  for (const cell of cells) {
-    const { values, offset, signature, signatureMask } = cell;
-    const lowSignature = signature & 0xffff;
-    const highSignature = signature >>> 16;
-    const lowMask = signatureMask & 0xffff;
-    const highMask = signatureMask >>> 16;
-    for (let probe = offset, probeEnd = offset + probeCount; probe < probeEnd; probe++) {
-      const word = values[probe]!;
-      if (isWordSeen[word]) continue;
-      isWordSeen[word] = 1;
-      const start = postingStarts[firstList + word]!;
-      const end = postingStarts[firstList + word + 1]!;
-      if (end - start > maxPostingCount) continue;
+  function addMatchIfSimilar(cell: WordCell, posting: number, postingCount: number): void {
+    const difference = (signatures[posting]! ^ cell.signature) & cell.signatureMask;
+    const distance = bitCounts[difference & 0xffff]! + bitCounts[difference >>> 16]!;
+    if (distance > MAX_HAMMING_DISTANCE) return;
+    const location = locations[posting]!;
+    const weight = Math.log(weightingRecordCount / postingCount) * HAMMING_WEIGHTS[distance]!;
+    const recordIndex = location >> RECORD_SHIFT;
+    if (recordScores[recordIndex] === 0) matchedRecords.push(recordIndex);
+    recordScores[recordIndex]! += weight;
+    items.push({ cell, location, weight });
+  }
 
-      for (let half = 2 * start, halfEnd = 2 * end; half < halfEnd; half += 2) {
-        const lowDistance = bitCounts[(signatureHalves[half]! ^ lowSignature) & lowMask]!;
-        if (lowDistance > MAX_LOW_HALF_DISTANCE) continue;
-        const highDistance = bitCounts[(signatureHalves[half + 1]! ^ highSignature) & highMask]!;
-        const distance = lowDistance + highDistance;
-        if (distance > MAX_HAMMING_DISTANCE) continue;
-        const location = locations[half / 2]!;
-        const weight = Math.log(weightingRecordCount / (end - start)) * HAMMING_WEIGHTS[distance]!;
-        const recordIndex = location >> RECORD_SHIFT;
-        if (recordScores[recordIndex] === 0) matchedRecords.push(recordIndex);
-        recordScores[recordIndex]! += weight;
-        items.push({ cell, location, weight });
-      }
+  function lookUpWord(cell: WordCell, word: number): void {
+    isWordSeen[word] = 1;
+    const start = postingStarts[firstList + word]!;
+    const end = postingStarts[firstList + word + 1]!;
+    if (end - start > maxPostingCount) return;
+    const { signature, signatureMask } = cell;
+    const lowMask = signatureMask & 0xffff;
+    for (let posting = start; posting < end; posting++) {
+      const lowDistance = bitCounts[(signatures[posting]! ^ signature) & lowMask]!;
+      if (lowDistance <= MAX_LOW_HALF_DISTANCE) addMatchIfSimilar(cell, posting, end - start);
+    }
+  }
+
+  for (const cell of cells) {
+    for (let rank = 0; rank < probeCount; rank++) {
+      const word = cell.values[cell.offset + rank]!;
+      if (!isWordSeen[word]) lookUpWord(cell, word);
     }
   }
 }
