@@ -65,7 +65,7 @@ async function runStage(
 export async function locateCanvases(context: ScanContext): Promise<Candidate[]> {
   const search: Search = { votes: [], candidates: new Map(), minRetryScores: new Map() };
   for (const stage of SEARCH_STAGES) {
-    if (stage.isLastResort && [...search.candidates.values()].some(isConclusive)) break;
+    if (stage.isFallback && [...search.candidates.values()].some(isConclusive)) break;
     await runStage(context, search, stage);
     if (search.centerVote) {
       await runStage(context, search, createAdjacentStage(search.centerVote.level));

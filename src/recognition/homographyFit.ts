@@ -67,16 +67,18 @@ function sumMoments(
  * target (u, v) give ax + by + c - gxu - hyu = u and dx + ey + f - gxv - hyv = v.
  */
 function buildNormalRows(correspondences: readonly Correspondence[]): number[][] {
-  const plain = sumMoments(correspondences, () => 1);
-  const byU = sumMoments(correspondences, (target) => target.x);
-  const byV = sumMoments(correspondences, (target) => target.y);
-  const bySquares = sumMoments(correspondences, ({ x, y }) => x * x + y * y);
+  const moments = sumMoments(correspondences, () => 1);
+  const uMoments = sumMoments(correspondences, (target) => target.x);
+  const vMoments = sumMoments(correspondences, (target) => target.y);
+  const squaredNormMoments = sumMoments(correspondences, ({ x, y }) => x * x + y * y);
   const getLastColumns = (row: Vector): Vector => [-row[0], -row[1], row[2]];
   return [
-    ...plain.map((row, index) => [...row, 0, 0, 0, ...getLastColumns(byU[index]!)]),
-    ...plain.map((row, index) => [0, 0, 0, ...row, ...getLastColumns(byV[index]!)]),
+    ...moments.map((row, index) => [...row, 0, 0, 0, ...getLastColumns(uMoments[index]!)]),
+    ...moments.map((row, index) => [0, 0, 0, ...row, ...getLastColumns(vMoments[index]!)]),
     ...([0, 1] as const).map((index) =>
-      [...byU[index], ...byV[index], ...getLastColumns(bySquares[index])].map((value) => -value),
+      [...uMoments[index], ...vMoments[index], ...getLastColumns(squaredNormMoments[index])].map(
+        (value) => -value,
+      ),
     ),
   ];
 }

@@ -14,7 +14,7 @@ function createGrid(similarity: number): Float32Array {
   return grid;
 }
 
-function checkViews(inlierCount: number, errorCells: number, similarity: number): boolean {
+function isMatchAccepted(inlierCount: number, errorCells: number, similarity: number): boolean {
   const inlier = { source: { x: 0, y: 0 }, target: { x: errorCells / GRID_SIZE, y: 0 } };
   const fit = { homography: IDENTITY, inliers: new Array(inlierCount).fill(inlier) };
   return isSamePicture(createGrid(1), createGrid(similarity), fit);
@@ -22,26 +22,26 @@ function checkViews(inlierCount: number, errorCells: number, similarity: number)
 
 describe('isSamePicture', () => {
   it('accepts many inliers, whatever the similarity', () => {
-    expect(checkViews(200, IMPRECISE_ERROR_CELLS, 0.1)).toBe(true);
+    expect(isMatchAccepted(200, IMPRECISE_ERROR_CELLS, 0.1)).toBe(true);
   });
 
   it('accepts precise inliers under a reflection that halves the similarity', () => {
-    expect(checkViews(90, PRECISE_ERROR_CELLS, 0.5)).toBe(true);
+    expect(isMatchAccepted(90, PRECISE_ERROR_CELLS, 0.5)).toBe(true);
   });
 
   it('accepts the imprecise inliers of a blurred view with a high similarity', () => {
-    expect(checkViews(110, IMPRECISE_ERROR_CELLS, 0.76)).toBe(true);
+    expect(isMatchAccepted(110, IMPRECISE_ERROR_CELLS, 0.76)).toBe(true);
   });
 
   it('rejects the imprecise inliers of a similar portrait', () => {
-    expect(checkViews(130, IMPRECISE_ERROR_CELLS, 0.65)).toBe(false);
+    expect(isMatchAccepted(130, IMPRECISE_ERROR_CELLS, 0.65)).toBe(false);
   });
 
   it('rejects the precise inliers of a frame around a different picture', () => {
-    expect(checkViews(100, PRECISE_ERROR_CELLS, 0.1)).toBe(false);
+    expect(isMatchAccepted(100, PRECISE_ERROR_CELLS, 0.1)).toBe(false);
   });
 
   it('rejects two nearly blank views, which are similar but have few inliers', () => {
-    expect(checkViews(15, PRECISE_ERROR_CELLS, 0.95)).toBe(false);
+    expect(isMatchAccepted(15, PRECISE_ERROR_CELLS, 0.95)).toBe(false);
   });
 });

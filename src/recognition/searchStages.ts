@@ -8,7 +8,7 @@ export interface SearchStage {
   minVoteScore: number;
   maxAttemptCount: number;
   /** Skipped when an earlier stage found a work anywhere in the photo. */
-  isLastResort?: boolean;
+  isFallback?: boolean;
 }
 
 function createRotation(degrees: number): Homography {
@@ -80,7 +80,7 @@ export const SEARCH_STAGES: SearchStage[] = [
     ),
     minVoteScore: 1.1,
     maxAttemptCount: 3,
-    isLastResort: true,
+    isFallback: true,
   },
 ];
 
